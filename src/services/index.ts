@@ -1,0 +1,15 @@
+export type * from './billing';
+export type * from './biometrics';
+export type * from './connectivity';
+export type * from './contacts';
+export * from './files';
+export type * from './links';
+export type * from './pickers';
+export type * from './push';
+export * from './secureStorage';
+export type * from './services';
+export * from './ServicesProvider';
+export type * from './sharing';
+export type * from './telephony';
+export type * from './unsubscribe';
+export * from './webView';
