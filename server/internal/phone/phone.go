@@ -1,0 +1,152 @@
+// Package phone parses and formats telephone numbers. Every number that it returns or formats
+// is in E.164, and every region is an ISO 3166-1 alpha-2 code such as "US".
+package phone
+
+import (
+	"errors"
+	"regexp"
+	"slices"
+	"strings"
+	"unicode"
+
+	"github.com/nyaruka/phonenumbers"
+
+	"faxroom/server/internal/apperror"
+)
+
+const (
+	minDigitCount = 8
+	maxDigitCount = 15
+)
+
+// Each refusal is a message for the user.
+const (
+	refusalEmpty       = "Enter a number."
+	refusalCharacters  = "Use digits only, with + before a country code."
+	refusalCountryCode = "Start the number with + and a valid country code."
+	refusalAreaCode    = "This number needs its area code."
+	refusalTooShort    = "This number is too short."
+	refusalTooLong     = "This number is too long. For another country, start with + and its code."
+	refusalLength      = "This number has the wrong number of digits for its country."
+)
+
+// numberPattern excludes letters and extension marks: libphonenumber would turn letters into
+// digits and drop an extension, so the fax would go to a number that nobody entered.
+var numberPattern = regexp.MustCompile(`^[( ]*[+＋]?[\p{Nd} ()./\-]+$`)
+
+// placeholderCallerIDs are ANONYMOUS, RESTRICTED, UNAVAILABLE, BLOCKED and UNKNOWN spelt on a
+// keypad, which carriers send for a withheld number.
+var placeholderCallerIDs = []string{"266696687", "7378742833", "86282452253", "2562533", "8656696"}
+
+// Parse converts a number that a user typed or pasted. A number without a country code belongs
+// to region. A refusal is an apperror.CodeInvalid error that names field.
+func Parse(field, input, region string) (string, error) {
+	number, refusal := parseNumber(cleanInput(input), region)
+	if refusal != "" {
+		return "", apperror.NewInvalid(field, refusal)
+	}
+	return formatE164(number), nil
+}
+
+// ParseCallerID converts a number that the provider reported, which may have a country code
+// without a plus sign. It returns "" for an empty, textual, placeholder or impossible callerID.
+func ParseCallerID(callerID, region string) string {
+	text := cleanInput(callerID)
+	digits := phonenumbers.NormalizeDigitsOnly(text)
+	if strings.Trim(digits, "0") == "" || slices.Contains(placeholderCallerIDs, digits) {
+		return ""
+	}
+	fallback := ""
+	for _, candidate := range []string{text, "+" + text} {
+		number, refusal := parseNumber(candidate, region)
+		if refusal != "" {
+			continue
+		}
+		if phonenumbers.IsValidNumber(number) {
+			return formatE164(number)
+		}
+		// A number of a possible length may be in a range newer than libphonenumber's metadata.
+		if fallback == "" && number.GetNationalNumber() != 0 {
+			fallback = formatE164(number)
+		}
+	}
+	return fallback
+}
+
+// Format returns number for display, such as "+1 415 555 0100". Text that is not a number is
+// returned unchanged.
+func Format(number string) string {
+	parsed, err := phonenumbers.Parse(number, phonenumbers.UNKNOWN_REGION)
+	if err != nil {
+		return number
+	}
+	return strings.ReplaceAll(phonenumbers.Format(parsed, phonenumbers.INTERNATIONAL), "-", " ")
+}
+
+// GetRegion returns the region of number. An unassigned number gets the main region of its
+// country code, and text that is not a number gets "ZZ", for which Parse requires a plus sign.
+func GetRegion(number string) string {
+	parsed, err := phonenumbers.Parse(number, phonenumbers.UNKNOWN_REGION)
+	if err != nil {
+		return phonenumbers.UNKNOWN_REGION
+	}
+	if phonenumbers.IsValidNumber(parsed) {
+		return phonenumbers.GetRegionCodeForNumber(parsed)
+	}
+	return phonenumbers.GetRegionCodeForCountryCode(int(parsed.GetCountryCode()))
+}
+
+// cleanInput removes the invisible direction marks that surround a number pasted from an address
+// book, and maps typographic spaces and dashes to ASCII.
+func cleanInput(input string) string {
+	return strings.TrimSpace(strings.Map(func(character rune) rune {
+		switch {
+		case unicode.Is(unicode.Cf, character):
+			return -1
+		case unicode.IsSpace(character):
+			return ' '
+		case unicode.Is(unicode.Pd, character):
+			return '-'
+		}
+		return character
+	}, input))
+}
+
+func parseNumber(text, region string) (number *phonenumbers.PhoneNumber, refusal string) {
+	if text == "" {
+		return nil, refusalEmpty
+	}
+	if !numberPattern.MatchString(text) {
+		return nil, refusalCharacters
+	}
+	number, err := phonenumbers.Parse(text, region)
+	switch {
+	case errors.Is(err, phonenumbers.ErrInvalidCountryCode):
+		return nil, refusalCountryCode
+	case errors.Is(err, phonenumbers.ErrNumTooLong):
+		return nil, refusalTooLong
+	case err != nil:
+		return nil, refusalTooShort
+	}
+	return number, checkLength(number)
+}
+
+func checkLength(number *phonenumbers.PhoneNumber) (refusal string) {
+	digitCount := len(formatE164(number)) - len("+")
+	possibility := phonenumbers.IsPossibleNumberWithReason(number)
+	switch {
+	case possibility == phonenumbers.IS_POSSIBLE_LOCAL_ONLY:
+		return refusalAreaCode
+	case possibility == phonenumbers.TOO_SHORT || digitCount < minDigitCount:
+		return refusalTooShort
+	case possibility == phonenumbers.TOO_LONG || digitCount > maxDigitCount:
+		return refusalTooLong
+	case possibility != phonenumbers.IS_POSSIBLE:
+		return refusalLength
+	}
+	return ""
+}
+
+func formatE164(number *phonenumbers.PhoneNumber) string {
+	return phonenumbers.Format(number, phonenumbers.E164)
+}
