@@ -1,0 +1,50 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParamList = {
+  Inbox: undefined;
+  Sent: undefined;
+  Activity: undefined;
+  Bulletins: undefined;
+  SettingsTab: undefined;
+};
+
+export type RootStackParamList = {
+  // First run
+  Welcome: undefined;
+  CheckEmail: { email: string };
+  Invitation: undefined;
+  Setup: undefined;
+  JoinTeam: undefined;
+
+  // Faxes
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  FaxDetail: { faxId: string; pageNumber?: number };
+  DeliveryConfirmation: { faxId: string };
+
+  // Sending
+  Compose: { draftId?: string; replyToFaxId?: string; forwardFaxId?: string } | undefined;
+  Sign: { faxId: string; pageNumber?: number };
+  BulkReply: { faxIds: string[] };
+  BulkProgress: { batchId: string };
+
+  // Account
+  Paywall: undefined;
+  /** The Settings tab's screen as a card, for when there are no tabs. */
+  Settings: undefined;
+  Team: undefined;
+  Credentials: undefined;
+  Support: { topic?: 'support' | 'sales' } | undefined;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+// Gives `useNavigation()` these routes.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
