@@ -1,0 +1,72 @@
+// Package application wires the features together for the release and development entry points.
+package application
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"faxroom/server/internal/api"
+	"faxroom/server/internal/auth"
+	"faxroom/server/internal/config"
+	"faxroom/server/internal/efax"
+	"faxroom/server/internal/encryption"
+	"faxroom/server/internal/fax"
+	"faxroom/server/internal/job"
+	"faxroom/server/internal/mail"
+	"faxroom/server/internal/workspace"
+)
+
+// Application is one server instance.
+type Application struct {
+	*api.Server
+	Handler http.Handler
+	Jobs    *job.Client
+}
+
+// New builds an instance on pool, whose database is migrated. It starts nothing.
+func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Application, error) {
+	keyring, err := encryption.NewKeyring(settings.EncryptionKeys...)
+	if err != nil {
+		return nil, err
+	}
+	mailSender, err := mail.NewSender(settings.Mail)
+	if err != nil {
+		return nil, err
+	}
+	jobs, err := job.NewClient(pool, logger)
+	if err != nil {
+		return nil, err
+	}
+	provider := efax.NewClient(settings.FaxProviderURL)
+
+	server := &api.Server{Logger: logger, Pool: pool}
+	server.Auth = &auth.Service{
+		Pool: pool, Jobs: jobs, Mail: mailSender, SessionSecret: settings.SessionSecret, PublicURL: settings.PublicURL,
+	}
+	server.Workspaces = &workspace.Service{
+		Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, PublicURL: settings.PublicURL,
+	}
+	server.Faxes = &fax.Service{
+		Logger: logger, Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, Workspaces: server.Workspaces,
+		PollInterval: settings.PollInterval,
+	}
+	server.Faxes.RegisterJobs()
+
+	return &Application{Server: server, Handler: api.NewHandler(server), Jobs: jobs}, nil
+}
+
+// Start begins the background work, which continues until Stop.
+func (a *Application) Start(ctx context.Context) error {
+	return a.Jobs.Start(context.WithoutCancel(ctx))
+}
+
+// Stop lets running jobs finish until ctx ends, then cancels the rest.
+func (a *Application) Stop(ctx context.Context) error {
+	if a.Jobs.Stop(ctx) == nil {
+		return nil
+	}
+	return a.Jobs.StopAndCancel(context.WithoutCancel(ctx))
+}

@@ -1,0 +1,23 @@
+// Package config holds the server's settings.
+package config
+
+import (
+	"time"
+
+	"faxroom/server/internal/mail"
+)
+
+// Config is described variable by variable in docs/deployment.md.
+type Config struct {
+	DatabaseURL string
+	// PublicURL is where phones and e-mailed links reach the server, without a trailing slash.
+	PublicURL     string
+	SessionSecret []byte
+	// EncryptionKeys lists the current key first.
+	EncryptionKeys [][]byte
+	FaxProviderURL string
+	PollInterval   time.Duration
+	Mail           mail.Config
+	// CacheDirectory holds rendered pages and the compiled PDF renderer. It is safe to delete.
+	CacheDirectory string
+}

@@ -1,0 +1,19 @@
+// Package workspace keeps a team: its members, settings, provider credentials and sync version.
+package workspace
+
+import (
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"faxroom/server/internal/efax"
+	"faxroom/server/internal/encryption"
+	"faxroom/server/internal/job"
+)
+
+// Service holds the package's dependencies.
+type Service struct {
+	Pool      *pgxpool.Pool
+	Jobs      *job.Client
+	Keyring   *encryption.Keyring
+	Provider  *efax.Client
+	PublicURL string
+}
