@@ -1,0 +1,85 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled, { css } from 'styled-components/native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export type GroupRowProps = Pick<
+  TouchableProps,
+  'onPress' | 'role' | 'aria-checked' | 'aria-label' | 'testID'
+> & {
+  label: string;
+  icon?: IconName;
+  caption?: string;
+  value?: string;
+  /** Defaults to true for a row with `onPress` and no `trailing`. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  leading?: ReactNode;
+  /** May be a control only when the row has no `onPress`. */
+  trailing?: ReactNode;
+};
+
+const rowStyle = css`
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+`;
+
+const StaticRow = styled.View`
+  ${rowStyle}
+`;
+
+const TouchableRow = styled(Touchable)`
+  ${rowStyle}
+`;
+
+const Labels = styled.View`
+  flex: 1 1 0%;
+  padding: 14px 0px 13px;
+`;
+
+const Value = styled(Text)`
+  max-width: 50%;
+`;
+
+export function GroupRow({
+  label,
+  icon,
+  caption,
+  value,
+  leading,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing,
+  isDestructive = false,
+  isDisabled,
+  ...props
+}: GroupRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
+      <Labels>
+        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        {caption ? <Text variant="caption">{caption}</Text> : null}
+      </Labels>
+      {value ? (
+        <Value variant="caption" align="right">
+          {value}
+        </Value>
+      ) : null}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+    </>
+  );
+  if (!onPress) {
+    return <StaticRow testID={props.testID}>{content}</StaticRow>;
+  }
+  return (
+    <TouchableRow onPress={onPress} disabled={isDisabled} {...props}>
+      {content}
+    </TouchableRow>
+  );
+}

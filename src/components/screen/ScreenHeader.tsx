@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { HeaderButton } from './HeaderButton';
+
+export type ScreenHeaderProps = {
+  title?: string;
+  /** Without it, the header has no leading control. */
+  onDismiss?: () => void;
+  /** "Back" is drawn as a chevron, and any other label as text. */
+  dismissLabel?: 'Back' | 'Close' | 'Cancel' | 'Done';
+  /** `IconButton`s or `HeaderButton`s. */
+  actions?: ReactNode;
+};
+
+const Container = styled.View`
+  flex-direction: row;
+  align-items: center;
+  padding: 2px 6px;
+`;
+
+const Side = styled.View<{ $isTrailing?: boolean }>`
+  flex: 1 0 auto;
+  flex-direction: row;
+  justify-content: ${({ $isTrailing }) => ($isTrailing ? 'flex-end' : 'flex-start')};
+  min-width: 88px;
+  min-height: ${({ theme }) => theme.touchTarget}px;
+`;
+
+const Title = styled(Text)`
+  flex-shrink: 1;
+`;
+
+export function ScreenHeader({
+  title,
+  onDismiss,
+  dismissLabel = 'Back',
+  actions,
+}: ScreenHeaderProps): ReactElement {
+  return (
+    <Container>
+      <Side>
+        {onDismiss &&
+          (dismissLabel === 'Back' ? (
+            <IconButton icon="chevron-back" label="Back" onPress={() => onDismiss()} />
+          ) : (
+            <HeaderButton label={dismissLabel} onPress={onDismiss} />
+          ))}
+      </Side>
+      {title ? (
+        <Title variant="headerTitle" align="center" role="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Title>
+      ) : null}
+      <Side $isTrailing>{actions}</Side>
+    </Container>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import styled from 'styled-components/native';
+import { Fill } from '../Fill';
+import { Row } from '../Row';
+import { Text } from '../Text';
+import { useToastClearance } from '../toast/useToastClearance';
+import { ScreenBody } from './ScreenBody';
+import { ScreenFooter } from './ScreenFooter';
+import { ScreenFrame } from './ScreenFrame';
+
+type TabScreenProps = {
+  title: string;
+  subtitle?: string;
+  /** `IconButton`s beside the title. */
+  actions?: ReactNode;
+  /** Replaces the large title, for example with a `ScreenHeader` during a selection. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** True puts `children` in a `ScreenBody`. Otherwise they bring their own gutters and scrolling. */
+  isScrollable?: boolean;
+  children: ReactNode;
+};
+
+const Column = styled(Fill)`
+  align-self: center;
+  width: 100%;
+  max-width: ${({ theme }) => theme.maxContentWidth}px;
+`;
+
+const Header = styled(Row)`
+  align-items: flex-start;
+  padding: 2px 6px 8px ${({ theme }) => theme.gutter}px;
+`;
+
+const Titles = styled(Fill)`
+  padding-top: 1px;
+`;
+
+export function TabScreen({
+  title,
+  subtitle,
+  actions,
+  header,
+  footer,
+  isScrollable = false,
+  children,
+}: TabScreenProps): ReactElement {
+  useToastClearance();
+  return (
+    <ScreenFrame>
+      <Column>
+        {header || (
+          <Header $gap={0}>
+            <Titles>
+              <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+                {title}
+              </Text>
+              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+            </Titles>
+            {actions}
+          </Header>
+        )}
+        {isScrollable ? (
+          <ScreenBody hasFooter={Boolean(footer)}>{children}</ScreenBody>
+        ) : (
+          <Fill>{children}</Fill>
+        )}
+      </Column>
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
+    </ScreenFrame>
+  );
+}
