@@ -68,6 +68,7 @@ export function CountrySheet({
         <Text color="textMuted">No country matches. Try its name or dialling code.</Text>
       ) : (
         <SelectOptionList
+          label="Countries"
           options={options}
           selectedValue={selectedCountry}
           onSelect={selectCountry}

@@ -37,7 +37,12 @@ export function SelectField({
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={frame.label} onClose={() => setIsOpen(false)}>
-        <SelectOptionList options={options} selectedValue={value} onSelect={selectValue} />
+        <SelectOptionList
+          label={frame.label}
+          options={options}
+          selectedValue={value}
+          onSelect={selectValue}
+        />
       </Sheet>
     </FieldFrame>
   );

@@ -10,6 +10,8 @@ export type SelectOption = Pick<GroupRowProps, 'label' | 'caption' | 'icon'> & {
 };
 
 type SelectOptionListProps = {
+  /** The accessible name of the group. */
+  label: string;
   options: readonly SelectOption[];
   selectedValue?: string;
   onSelect: (value: string) => void;
@@ -22,6 +24,7 @@ const OPTION_STYLE = { paddingHorizontal: 0, paddingVertical: 0 };
 
 /** The app's one use of react-native-dropdown-select-list. It mounts every option at once. */
 export function SelectOptionList({
+  label,
   options,
   selectedValue,
   onSelect,
@@ -47,6 +50,7 @@ export function SelectOptionList({
     <SelectList
       dropdownShown
       search={false}
+      placeholder={label}
       data={data}
       setSelected={onSelect}
       boxStyles={BOX_STYLE}
