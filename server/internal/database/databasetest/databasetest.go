@@ -20,6 +20,7 @@ import (
 )
 
 // CreateURL creates a database that is dropped after a passing test, and returns its URL.
+// The URL keeps pools small, because parallel tests share the server's connection limit.
 func CreateURL(t testing.TB) string {
 	t.Helper()
 	server, err := pgx.ParseConfig(cmp.Or(os.Getenv("DATABASE_URL"), "postgres://localhost:5432"))
@@ -33,13 +34,14 @@ func CreateURL(t testing.TB) string {
 		Database:                  "postgres",
 		ForceTerminateConnections: true,
 	}, migrator{})
+	config.Options = "pool_max_conns=5"
 	return config.URL()
 }
 
-// CreatePool returns a small pool on a new database, because parallel tests share one server.
+// CreatePool returns a pool on a new database.
 func CreatePool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	pool, err := database.Connect(t.Context(), CreateURL(t)+"?pool_max_conns=5")
+	pool, err := database.Connect(t.Context(), CreateURL(t))
 	require.NoError(t, err)
 	t.Cleanup(pool.Close)
 	return pool
