@@ -2,7 +2,7 @@
 export type ContactsPermission = 'granted' | 'limited' | 'denied' | 'undetermined';
 
 export interface ContactNumber {
-  /** Lower case, such as "mobile", "work" or "work fax". May be empty or user-defined. */
+  /** Lower case and in the language of the device, such as "mobile" or "work fax". May be empty. */
   label: string;
   /** As typed into the address book, in any format. */
   number: string;
