@@ -1,4 +1,4 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
@@ -6,5 +6,18 @@ module.exports = {
   setupFilesAfterEnv: ['./jest.setup.js'],
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|uuid|immer|react-redux|@reduxjs)/)',
+  ],
+};
+
+// The preset resolves modules for iOS. Screen tests run a second time, resolved for Android.
+module.exports = {
+  projects: [
+    { ...sharedConfig, displayName: 'ios' },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['**/*Screen.test.tsx'],
+    },
   ],
 };
