@@ -18,6 +18,8 @@ test('a serif label has lining numerals on a phone', () => {
   renderThemed(<Button label="Reply to 2 senders" />);
   expect(screen.getByText('Reply to 2 senders')).toHaveStyle({
     fontFamily: 'EBGaramond-SemiBold',
+    fontSize: 20,
+    lineHeight: 26,
     fontVariant: ['lining-nums'],
   });
 });

@@ -21,7 +21,7 @@ const Scroller = styled.ScrollView`
 `;
 
 const Content = styled(Row)`
-  padding: 0px ${({ theme }) => theme.gutter}px;
+  padding: 4px ${({ theme }) => theme.gutter}px;
 `;
 
 /** Spans the screen's width and brings its own gutters. A count of 0 is not shown. */

@@ -1,33 +1,36 @@
 import type { ReactElement } from 'react';
-import {
-  Text as NativeText,
-  type TextProps as NativeTextProps,
-  type TextStyle,
-} from 'react-native';
-import { useTheme } from 'styled-components/native';
+import type { TextProps as NativeTextProps } from 'react-native';
+import styled from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
 import { MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+
+type Alignment = 'left' | 'center' | 'right';
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
   /** Defaults to the variant's colour. */
   color?: ColorName;
-  align?: TextStyle['textAlign'];
+  align?: Alignment;
 };
 
 // Both serif faces default to old-style numerals.
-const FONT_VARIANT: TextStyle['fontVariant'] = ['lining-nums'];
+const StyledText = styled.Text<{ $variant: TextVariant; $color?: ColorName; $align?: Alignment }>`
+  font-family: ${({ theme, $variant }) => theme.typography[$variant].fontFamily};
+  font-size: ${({ theme, $variant }) => theme.typography[$variant].fontSize}px;
+  line-height: ${({ theme, $variant }) => theme.typography[$variant].lineHeight}px;
+  font-variant: lining-nums;
+  color: ${({ theme, $variant, $color }) => theme.colors[$color ?? theme.typography[$variant].color]};
+  ${({ $align }) => $align && `text-align: ${$align};`}
+`;
 
-export function Text({ variant = 'body', color, align, style, ...props }: TextProps): ReactElement {
-  const { colors, typography } = useTheme();
-  const variantStyle = typography[variant];
-  const textStyle = {
-    ...variantStyle,
-    color: colors[color ?? variantStyle.color],
-    fontVariant: FONT_VARIANT,
-    textAlign: align,
-  };
+export function Text({ variant = 'body', color, align, ...props }: TextProps): ReactElement {
   return (
-    <NativeText maxFontSizeMultiplier={MAX_FONT_SCALE} style={[textStyle, style]} {...props} />
+    <StyledText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      $variant={variant}
+      $color={color}
+      $align={align}
+      {...props}
+    />
   );
 }

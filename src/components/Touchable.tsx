@@ -1,8 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import styled from 'styled-components/native';
 
-export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
+export type TouchableProps = Omit<
+  PressableProps,
+  'children' | 'style' | 'onPressIn' | 'onPressOut'
+> & {
   children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 };
@@ -10,19 +13,21 @@ export type TouchableProps = Omit<PressableProps, 'children' | 'style'> & {
 const PRESSED_STYLE = { opacity: 0.6 };
 const DISABLED_STYLE = { opacity: 0.45 };
 
+const Target = styled.Pressable`
+  min-width: ${({ theme }) => theme.touchTarget}px;
+  min-height: ${({ theme }) => theme.touchTarget}px;
+`;
+
 /** The base of every control: a button role by default, press feedback and a 44-point target. */
-export function Touchable({ style, disabled, ...props }: TouchableProps): ReactElement {
-  const { touchTarget } = useTheme();
+export function Touchable({ style, ...props }: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
+  const isDimmed = props.disabled && !props['aria-busy'];
   return (
-    <Pressable
+    <Target
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [
-        { minWidth: touchTarget, minHeight: touchTarget },
-        style,
-        pressed && PRESSED_STYLE,
-        disabled && !props['aria-busy'] && DISABLED_STYLE,
-      ]}
+      style={[style, isPressed && !props.disabled && PRESSED_STYLE, isDimmed && DISABLED_STYLE]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
       {...props}
     />
   );

@@ -1,6 +1,6 @@
 // Regions and calling codes come from libphonenumber (Apache License 2.0), without CC, CX, EH, SJ
 // and TA, whose codes other rows share. Names come from Unicode CLDR (Unicode License v3).
-import countries from './countries.json';
+import countries from './countryCodes.json';
 import { normalizeSearchText } from './text';
 
 /** `dialCode` includes the plus sign: "+44". */

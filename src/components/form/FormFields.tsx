@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import styled from 'styled-components/native';
 import { Stack } from '../Stack';
 import type { FieldDefinition } from './fieldDefinition';
 import { FormField } from './FormField';
@@ -11,6 +12,10 @@ type FormFieldsProps<Values extends FieldValues, Output> = {
   onSubmit?: () => void;
 };
 
+const Container = styled(Stack)`
+  padding: 8px 0px;
+`;
+
 /** Renders a field list. The return key moves to the next input. */
 export function FormFields<Values extends FieldValues, Output>({
   form,
@@ -18,7 +23,7 @@ export function FormFields<Values extends FieldValues, Output>({
   onSubmit,
 }: FormFieldsProps<Values, Output>): ReactElement {
   return (
-    <Stack $gap={16}>
+    <Container $gap={16}>
       {fields.map((definition, index) => {
         const nextInput = fields
           .slice(index + 1)
@@ -40,6 +45,6 @@ export function FormFields<Values extends FieldValues, Output>({
           />
         );
       })}
-    </Stack>
+    </Container>
   );
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
+import styled from 'styled-components/native';
 import { TextInput, type TextInputProps } from '../TextInput';
 import { Underline } from './Underline';
 
@@ -8,6 +9,11 @@ export type UnderlinedInputProps = Omit<TextInputProps, 'onFocus' | 'onBlur'> & 
   trailing?: ReactNode;
   onBlur?: () => void;
 };
+
+// Aligns an icon button's glyph, not its touch target, with the end of the line.
+const TrailingSlot = styled.View`
+  margin-right: -10px;
+`;
 
 export function UnderlinedInput({
   hasError,
@@ -30,7 +36,7 @@ export function UnderlinedInput({
         onBlur={handleBlur}
         {...props}
       />
-      {trailing}
+      {trailing ? <TrailingSlot>{trailing}</TrailingSlot> : null}
     </Underline>
   );
 }

@@ -139,7 +139,7 @@ export function ItemList<Item>({
         contentContainerStyle={CONTENT_STYLE}
         maintainVisibleContentPosition={VISIBLE_POSITION_OPTIONS}
         keyboardShouldPersistTaps="handled"
-        onEndReached={onEndReached}
+        onEndReached={isLoading || isLoadingMore ? undefined : onEndReached}
         onEndReachedThreshold={1}
         refreshControl={
           onRefresh && (

@@ -29,7 +29,7 @@ const Column = styled(Fill)`
 
 const Header = styled(Row)`
   align-items: flex-start;
-  padding: 2px 6px 8px ${({ theme }) => theme.gutter}px;
+  padding: 2px 6px 6px ${({ theme }) => theme.gutter}px;
 `;
 
 const Titles = styled(Fill)`

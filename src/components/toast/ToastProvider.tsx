@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import styled from 'styled-components/native';
 import { useTransitionDuration } from '../../theme/useTransitionDuration';
 import { ToastCard } from './ToastCard';
 import { clearToasts } from './toastQueue';
@@ -12,16 +12,6 @@ const TOAST_MARGIN = 12;
 const TOAST_CONFIG: ToastConfig = {
   card: ({ isVisible, props, hide }) => isVisible && <ToastCard toast={props} onHide={hide} />,
 };
-
-// The library fixes its offset when a toast is shown. Moving its parent also moves a toast that
-// outlives the screen that showed it.
-const Anchor = styled.View<{ $bottom: number }>`
-  position: absolute;
-  top: 0px;
-  right: 0px;
-  left: 0px;
-  bottom: ${({ $bottom }) => $bottom}px;
-`;
 
 /** The app's one toast host. Wrap the root navigator in it. */
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
@@ -35,13 +25,13 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   }, []);
   useEffect(() => clearToasts, []);
 
+  // The library fixes its offset when a toast is shown. Moving its parent also moves a toast that
+  // outlives the screen that showed it.
+  const bottom = Math.max(insets.bottom, ...reservations.map(({ height }) => height));
   return (
     <ToastClearanceContext value={reserveHeight}>
       {children}
-      <Anchor
-        pointerEvents="box-none"
-        $bottom={Math.max(insets.bottom, ...reservations.map(({ height }) => height))}
-      >
+      <View pointerEvents="box-none" style={[StyleSheet.absoluteFill, { bottom }]}>
         <Toast
           config={TOAST_CONFIG}
           type="card"
@@ -49,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           bottomOffset={TOAST_MARGIN}
           animationConfig={{ type: 'timing', duration }}
         />
-      </Anchor>
+      </View>
     </ToastClearanceContext>
   );
 }
