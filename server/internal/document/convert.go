@@ -1,0 +1,86 @@
+package document
+
+import (
+	"bytes"
+	"context"
+	"image"
+	"strconv"
+
+	"codeberg.org/go-pdf/fpdf"
+
+	"faxroom/server/internal/document/bitmap"
+	"faxroom/server/internal/document/faxtiff"
+)
+
+// encodedPage is a finished page, compressed so that hundreds fit in memory.
+type encodedPage struct {
+	png  []byte
+	size image.Point
+}
+
+func encodePage(page *bitmap.Bitmap) encodedPage {
+	return encodedPage{png: page.EncodePNG(), size: page.Size()}
+}
+
+// ConvertToTIFF returns a TIFF or PDF as a multi-page TIFF. A TIFF is returned as it is.
+func (p *Processor) ConvertToTIFF(ctx context.Context, data []byte) ([]byte, error) {
+	if detectFormat(data) == FormatTIFF {
+		return data, nil
+	}
+	var writer faxtiff.Writer
+	if err := p.visitPages(ctx, data, func(page *bitmap.Bitmap) { writer.AddPage(page, dotsPerInch) }); err != nil {
+		return nil, err
+	}
+	return writer.Bytes(), nil
+}
+
+// ConvertToPDF returns a TIFF or PDF as a PDF. A PDF is returned as it is.
+func (p *Processor) ConvertToPDF(ctx context.Context, data []byte) ([]byte, error) {
+	if detectFormat(data) == FormatPDF {
+		return data, nil
+	}
+	var pages []encodedPage
+	if err := p.visitPages(ctx, data, func(page *bitmap.Bitmap) { pages = append(pages, encodePage(page)) }); err != nil {
+		return nil, err
+	}
+	return writeFlatPDF(pages)
+}
+
+func (p *Processor) visitPages(ctx context.Context, data []byte, visit func(page *bitmap.Bitmap)) error {
+	fax, err := p.openFax(ctx, data)
+	if err != nil {
+		return explainError(err, faxSubject, "")
+	}
+	defer fax.close()
+	for pageIndex := range fax.countPages() {
+		page, err := fax.decodePage(ctx, pageIndex, fitFaxLine)
+		if err != nil {
+			return explainError(err, describeFaxPage(pageIndex+1), "")
+		}
+		visit(page.Bitmap)
+	}
+	return nil
+}
+
+// writeFlatPDF returns a PDF in which each page is one image and nothing else.
+func writeFlatPDF(pages []encodedPage) ([]byte, error) {
+	pdf := fpdf.New(fpdf.OrientationPortrait, fpdf.UnitPoint, fpdf.PageSizeLetter, "")
+	for index, page := range pages {
+		size := fpdf.SizeType{Wd: convertToPoints(page.size.X), Ht: convertToPoints(page.size.Y)}
+		pdf.AddPageFormat(fpdf.OrientationPortrait, size)
+		drawPNG(pdf, strconv.Itoa(index), page.png, fpdf.PointType{}, size)
+	}
+	return outputPDF(pdf)
+}
+
+func drawPNG(pdf *fpdf.Fpdf, name string, png []byte, origin fpdf.PointType, size fpdf.SizeType) {
+	options := fpdf.ImageOptions{ImageType: "PNG"}
+	pdf.RegisterImageOptionsReader(name, options, bytes.NewReader(png))
+	pdf.ImageOptions(name, origin.X, origin.Y, size.Wd, size.Ht, false, options, 0, "")
+}
+
+func outputPDF(pdf *fpdf.Fpdf) ([]byte, error) {
+	var output bytes.Buffer
+	err := pdf.Output(&output)
+	return output.Bytes(), err
+}

@@ -1,0 +1,127 @@
+package pdfrender
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"image"
+	"time"
+
+	"github.com/klippa-app/go-pdfium"
+	"github.com/klippa-app/go-pdfium/enums"
+	pdfiumerrors "github.com/klippa-app/go-pdfium/errors"
+	"github.com/klippa-app/go-pdfium/references"
+	"github.com/klippa-app/go-pdfium/requests"
+
+	"faxroom/server/internal/document/bitmap"
+)
+
+// Errors that the content of a PDF causes. Any other error is the caller's context's, or a fault of the engine.
+var (
+	ErrPasswordRequired = errors.New("PDF requires a password")
+	ErrMalformed        = errors.New("PDF is malformed")
+	ErrTimeout          = errors.New("PDFium call exceeded callTimeout")
+)
+
+// Document is an open PDF with its own PDFium instance. It is not safe for concurrent use.
+type Document struct {
+	PageCount int
+
+	instance    pdfium.Pdfium
+	reference   references.FPDF_DOCUMENT
+	callTimeout time.Duration
+}
+
+// Open waits for a free instance and opens data in it. The caller must call Close.
+func (e *Engine) Open(ctx context.Context, data []byte) (*Document, error) {
+	instance, err := e.acquireInstance(ctx)
+	if err != nil {
+		return nil, err
+	}
+	document := &Document{instance: instance, callTimeout: e.callTimeout}
+	err = document.runWithTimeout(ctx, func() error {
+		opened, err := instance.OpenDocument(&requests.OpenDocument{File: &data})
+		if err != nil {
+			return err
+		}
+		counted, err := instance.FPDF_GetPageCount(&requests.FPDF_GetPageCount{Document: opened.Document})
+		if err != nil {
+			return err
+		}
+		if counted.PageCount < 1 {
+			return fmt.Errorf("page count is %d", counted.PageCount)
+		}
+		document.reference, document.PageCount = opened.Document, counted.PageCount
+		return nil
+	})
+	if err != nil {
+		document.Close()
+		return nil, err
+	}
+	return document, nil
+}
+
+// Close discards the instance and all its memory.
+func (d *Document) Close() {
+	_ = d.instance.Kill() // It fails only if a timeout has already killed the instance.
+}
+
+// GetPageSize returns the displayed size of a page in points.
+func (d *Document) GetPageSize(ctx context.Context, pageIndex int) (width, height float64, err error) {
+	err = d.runWithTimeout(ctx, func() error {
+		size, err := d.instance.GetPageSize(&requests.GetPageSize{Page: d.referToPage(pageIndex)})
+		if err == nil {
+			width, height = size.Width, size.Height
+		}
+		return err
+	})
+	return width, height, err
+}
+
+// RenderPage returns a page with its annotations and form values, at most as large as size.
+func (d *Document) RenderPage(ctx context.Context, pageIndex int, size image.Point) (page *bitmap.Bitmap, err error) {
+	err = d.runWithTimeout(ctx, func() error {
+		rendered, err := d.instance.RenderPageInPixels(&requests.RenderPageInPixels{
+			Page:        d.referToPage(pageIndex),
+			Width:       size.X,
+			Height:      size.Y,
+			RenderFlags: enums.FPDF_RENDER_FLAG_ANNOT,
+			RenderForm:  true,
+			ImageFormat: requests.RenderImageFormatGrayscale,
+		})
+		if err != nil {
+			return err
+		}
+		defer rendered.Cleanup()
+		page = bitmap.Halftone(rendered.Result.RenderedImage.(*image.Gray))
+		return nil
+	})
+	return page, err
+}
+
+func (d *Document) referToPage(pageIndex int) requests.Page {
+	return requests.Page{ByIndex: &requests.PageByIndex{Document: d.reference, Index: pageIndex}}
+}
+
+// runWithTimeout runs call, kills the instance if ctx or callTimeout ends first, and classifies the error.
+func (d *Document) runWithTimeout(ctx context.Context, call func() error) error {
+	ctx, cancel := context.WithTimeoutCause(ctx, d.callTimeout, ErrTimeout)
+	defer cancel()
+	killed := make(chan struct{})
+	stopKill := context.AfterFunc(ctx, func() {
+		defer close(killed)
+		d.Close()
+	})
+	err := call()
+	switch {
+	case !stopKill():
+		<-killed
+		return context.Cause(ctx)
+	case errors.Is(err, pdfiumerrors.ErrPassword), errors.Is(err, pdfiumerrors.ErrSecurity):
+		return ErrPasswordRequired
+	case err != nil:
+		return fmt.Errorf("%w: %w", ErrMalformed, err)
+	default:
+		return nil
+	}
+}
