@@ -16,6 +16,7 @@ const (
 	accessSubscribed accessLevel = iota
 	accessMember
 	accessAccount
+	accessSigned
 	accessPublic
 )
 
@@ -24,7 +25,7 @@ var accessLevelByRoute = map[string]accessLevel{
 	"POST /auth/email":                 accessPublic,
 	"GET /auth/link":                   accessPublic,
 	"POST /auth/verify":                accessPublic,
-	"POST /billing/events":             accessPublic,
+	"POST /billing/events":             accessSigned,
 	"POST /provider-webhooks/{secret}": accessPublic,
 
 	"DELETE /auth/session":           accessAccount,
@@ -70,17 +71,23 @@ func getActor(ctx context.Context) workspace.Actor {
 // requireAccess refuses a caller below the route's accessLevel before the body is read.
 func (s *Server) requireAccess(next http.Handler) http.Handler {
 	return http.HandlerFunc(func(w http.ResponseWriter, r *http.Request) {
-		level := accessLevelByRoute[r.Pattern]
-		if level == accessPublic {
-			next.ServeHTTP(w, r)
-			return
+		ctx := r.Context()
+		var err error
+		switch level := accessLevelByRoute[r.Pattern]; level {
+		case accessPublic:
+			ctx = context.WithValue(ctx, clientAddressKey{}, resolveClientAddress(r, s.TrustedProxies))
+		case accessSigned:
+			err = verifySignature(r, s.BillingWebhookSecret)
+		default:
+			var actor workspace.Actor
+			actor, err = s.authorize(r, level)
+			ctx = context.WithValue(ctx, actorKey{}, actor)
 		}
-		actor, err := s.authorize(r, level)
 		if err != nil {
 			s.writeError(w, r, err)
 			return
 		}
-		next.ServeHTTP(w, r.WithContext(context.WithValue(r.Context(), actorKey{}, actor)))
+		next.ServeHTTP(w, r.WithContext(ctx))
 	})
 }
 

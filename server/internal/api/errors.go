@@ -53,6 +53,9 @@ func toRefusal(err error) *apperror.Error {
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
 		return refusal
 	}
+	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return errRequestTooLarge
+	}
 	if database.IsInvalidText(err) {
 		return apperror.New(apperror.CodeInvalid, "The text contains a character that can't be saved.")
 	}

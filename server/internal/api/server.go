@@ -5,6 +5,7 @@ package api
 import (
 	"log/slog"
 	"net/http"
+	"net/netip"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -18,6 +19,12 @@ import (
 // Server implements the operations of openapi.yaml.
 type Server struct {
 	openapi.StrictServerInterface
+
+	// TrustedProxies lists the peers whose X-Forwarded-For header is believed.
+	TrustedProxies []netip.Prefix
+	// BillingWebhookSecret is empty while store billing is not wired.
+	BillingWebhookSecret []byte
+	IsPushAvailable      bool
 
 	Logger     *slog.Logger
 	Pool       *pgxpool.Pool

@@ -58,6 +58,10 @@ func validateStruct(value any) error {
 
 func describeFieldError(fieldError validator.FieldError) string {
 	switch tag, kind := fieldError.Tag(), fieldError.Kind(); {
+	case tag == "max" && fieldError.Field() == "favouriteCountries":
+		return fmt.Sprintf("You can have up to %s favourite countries. Remove one to add another.", fieldError.Param())
+	case tag == "max" && fieldError.Field() == "swipeActions":
+		return fmt.Sprintf("You can have up to %s swipe actions. Remove one to add another.", fieldError.Param())
 	case tag == "notblank":
 		return "This can't be empty."
 	case tag == "unique":

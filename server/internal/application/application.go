@@ -2,6 +2,7 @@
 package application
 
 import (
+	"cmp"
 	"context"
 	"log/slog"
 	"net/http"
@@ -42,13 +43,18 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 	}
 	provider := efax.NewClient(settings.FaxProviderURL)
 
-	server := &api.Server{Logger: logger, Pool: pool}
+	server := &api.Server{
+		Logger: logger, Pool: pool, TrustedProxies: settings.TrustedProxies,
+		BillingWebhookSecret: settings.BillingWebhookSecret, IsPushAvailable: settings.Push.URL != "",
+	}
 	server.Auth = &auth.Service{
-		Pool: pool, Jobs: jobs, Mail: mailSender, SessionSecret: settings.SessionSecret, PublicURL: settings.PublicURL,
+		Pool: pool, Mail: mailSender, SessionSecret: settings.SessionSecret, PublicURL: settings.PublicURL,
+		ClientLimit: cmp.Or(settings.SignInClientLimit, auth.DefaultClientLimit),
 	}
 	server.Workspaces = &workspace.Service{
-		Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, PublicURL: settings.PublicURL,
+		Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, Mail: mailSender, PublicURL: settings.PublicURL,
 	}
+	server.Workspaces.RegisterJobs()
 	server.Faxes = &fax.Service{
 		Logger: logger, Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, Workspaces: server.Workspaces,
 		PollInterval: settings.PollInterval,

@@ -4,15 +4,15 @@ package auth
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"faxroom/server/internal/job"
 	"faxroom/server/internal/mail"
 )
 
 // Service holds the package's dependencies.
 type Service struct {
 	Pool          *pgxpool.Pool
-	Jobs          *job.Client
 	Mail          *mail.Sender
 	SessionSecret []byte
 	PublicURL     string
+	// ClientLimit is how many sign-in e-mails one client address may request in 15 minutes.
+	ClientLimit int
 }

@@ -23,7 +23,7 @@ func (s *Service) CreateSession(ctx context.Context, querier database.Querier, e
 	localPart, _, _ := strings.Cut(email, "@")
 	sessionID, err := database.QueryValue[uuid.UUID](ctx, querier, `
 		WITH account AS (
-			INSERT INTO accounts (email, display_name) VALUES ($1, initcap(translate($2, '._', '  ')))
+			INSERT INTO accounts (email, display_name) VALUES ($1, left(initcap(translate($2, '._', '  ')), 60))
 			ON CONFLICT (email) DO UPDATE SET email = excluded.email
 			RETURNING id
 		)
@@ -44,4 +44,10 @@ func (s *Service) ParseToken(token string) (uuid.UUID, error) {
 		return uuid.Nil, ErrUnauthenticated
 	}
 	return uuid.Parse(claims.ID)
+}
+
+// SignOut revokes a session, and with it the session's push token.
+func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
+	_, err := s.Pool.Exec(ctx, `DELETE FROM sessions WHERE id = $1`, sessionID)
+	return err
 }

@@ -2,9 +2,11 @@
 package config
 
 import (
+	"net/netip"
 	"time"
 
 	"faxroom/server/internal/mail"
+	"faxroom/server/internal/push"
 )
 
 // Config is described variable by variable in docs/deployment.md.
@@ -20,4 +22,11 @@ type Config struct {
 	Mail           mail.Config
 	// CacheDirectory holds rendered pages and the compiled PDF renderer. It is safe to delete.
 	CacheDirectory string
+	// SignInClientLimit is how many sign-in e-mails one client address may request in 15 minutes.
+	// Zero selects auth.DefaultClientLimit.
+	SignInClientLimit    int
+	TrustedProxies       []netip.Prefix
+	BillingWebhookSecret []byte
+	// Push.URL is empty when there is no gateway.
+	Push push.Config
 }

@@ -14,6 +14,11 @@ import (
 	"faxroom/server/internal/phone"
 )
 
+var (
+	errNoWorkspace = apperror.New(apperror.CodeNoWorkspace, "You're not part of a team yet.")
+	errOwnerOnly   = apperror.New(apperror.CodeForbidden, "Only the account owner can do that.")
+)
+
 // Actor is the signed-in account that makes a request, as it was when the request began.
 // MemberID and the fields after it are zero for an account without a workspace.
 type Actor struct {
@@ -59,7 +64,7 @@ func (s *Service) GetActor(ctx context.Context, sessionID uuid.UUID) (Actor, err
 // RequireMember refuses an account without a workspace.
 func (a Actor) RequireMember() error {
 	if a.WorkspaceID == uuid.Nil {
-		return apperror.New(apperror.CodeNoWorkspace, "You're not part of a team yet.")
+		return errNoWorkspace
 	}
 	return nil
 }
@@ -78,7 +83,7 @@ func (a Actor) RequireSubscription() error {
 // RequireOwner refuses every member but the owner.
 func (a Actor) RequireOwner() error {
 	if !a.IsOwner {
-		return apperror.New(apperror.CodeForbidden, "Only the account owner can do that.")
+		return errOwnerOnly
 	}
 	return nil
 }

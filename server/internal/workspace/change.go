@@ -8,6 +8,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"faxroom/server/internal/apperror"
+	"faxroom/server/internal/database"
 )
 
 // ErrClosed means that the workspace no longer exists.
@@ -48,4 +49,39 @@ func (s *Service) ApplyMetadataChange(ctx context.Context, workspaceID uuid.UUID
 		}
 		return apply(change)
 	})
+}
+
+// applyOwnerChange is ApplyMetadataChange for the owner. It checks the role again under the
+// workspace's lock, because ownership can move while a request waits for that lock.
+func (s *Service) applyOwnerChange(ctx context.Context, actor Actor, apply func(Change) error) error {
+	if err := actor.RequireOwner(); err != nil {
+		return err
+	}
+	return s.ApplyMetadataChange(ctx, actor.WorkspaceID, func(change Change) error {
+		ownerID, err := change.getOwnerID(ctx)
+		if err != nil {
+			return err
+		}
+		if ownerID != actor.AccountID {
+			return errOwnerOnly
+		}
+		return apply(change)
+	})
+}
+
+// applyAccountChange runs apply in a transaction, which is a metadata change of the account's
+// workspace if it has one.
+func (s *Service) applyAccountChange(ctx context.Context, accountID uuid.UUID, apply func(pgx.Tx) error) error {
+	workspaceID, err := database.QueryValue[uuid.UUID](ctx, s.Pool, `SELECT workspace_id FROM members WHERE account_id = $1`, accountID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return pgx.BeginFunc(ctx, s.Pool, apply)
+	}
+	if err != nil {
+		return err
+	}
+	return s.ApplyMetadataChange(ctx, workspaceID, func(change Change) error { return apply(change) })
+}
+
+func (c Change) getOwnerID(ctx context.Context) (uuid.UUID, error) {
+	return database.QueryValue[uuid.UUID](ctx, c, `SELECT owner_id FROM workspaces WHERE id = $1`, c.WorkspaceID)
 }

@@ -3,7 +3,6 @@ package workspace
 import (
 	"context"
 	"crypto/rand"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -28,7 +27,7 @@ func (s *Service) Create(ctx context.Context, actor Actor, input openapi.Workspa
 	}
 	name := phone.Format(faxNumber)
 	if input.Name != nil {
-		name = strings.TrimSpace(*input.Name)
+		name = normalizeName(*input.Name)
 	}
 	workspaceID, err := database.QueryValue[uuid.UUID](ctx, s.Pool, `
 		WITH workspace AS (
@@ -49,5 +48,5 @@ func (s *Service) Create(ctx context.Context, actor Actor, input openapi.Workspa
 	case err != nil:
 		return openapi.Workspace{}, err
 	}
-	return s.Get(ctx, workspaceID)
+	return s.getForAccount(ctx, workspaceID, actor.AccountID)
 }

@@ -7,6 +7,7 @@ import (
 	"unicode"
 
 	"faxroom/server/internal/apperror"
+	"faxroom/server/internal/database"
 	"faxroom/server/internal/efax"
 	"faxroom/server/internal/openapi"
 	"faxroom/server/internal/phone"
@@ -16,6 +17,31 @@ const providerAccountConstraint = "workspaces_provider_account"
 
 var errProviderAccountInUse = apperror.NewInvalid("userId",
 	"Another Faxroom team already uses this fax account. Ask its owner to invite you.")
+
+// UpdateCredentials tests input with the provider, then replaces the workspace's credentials.
+func (s *Service) UpdateCredentials(ctx context.Context, actor Actor, input openapi.Credentials) (openapi.Workspace, error) {
+	if err := actor.RequireOwner(); err != nil {
+		return openapi.Workspace{}, err
+	}
+	account, faxNumber, err := s.verifyCredentials(ctx, input)
+	if err != nil {
+		return openapi.Workspace{}, err
+	}
+	err = s.applyOwnerChange(ctx, actor, func(change Change) error {
+		_, err := change.Exec(ctx, `
+			UPDATE workspaces SET app_id = $2, user_id = $3, api_key_cipher = $4, fax_number = $5, is_credential_refused = false
+			WHERE id = $1`,
+			actor.WorkspaceID, account.appID, account.userID, s.Keyring.Encrypt([]byte(account.apiKey)), faxNumber)
+		return err
+	})
+	if database.IsUniqueViolation(err, providerAccountConstraint) {
+		return openapi.Workspace{}, errProviderAccountInUse
+	}
+	if err != nil {
+		return openapi.Workspace{}, err
+	}
+	return s.getForAccount(ctx, actor.WorkspaceID, actor.AccountID)
+}
 
 // verifyCredentials tests input with the provider, and returns it cleaned with its number in E.164.
 func (s *Service) verifyCredentials(ctx context.Context, input openapi.Credentials) (credentials, string, error) {

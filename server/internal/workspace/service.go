@@ -7,6 +7,7 @@ import (
 	"faxroom/server/internal/efax"
 	"faxroom/server/internal/encryption"
 	"faxroom/server/internal/job"
+	"faxroom/server/internal/mail"
 )
 
 // Service holds the package's dependencies.
@@ -15,5 +16,11 @@ type Service struct {
 	Jobs      *job.Client
 	Keyring   *encryption.Keyring
 	Provider  *efax.Client
+	Mail      *mail.Sender
 	PublicURL string
+}
+
+// RegisterJobs adds the package's workers to s.Jobs.
+func (s *Service) RegisterJobs() {
+	job.Register(s.Jobs, job.MailTimeout, s.sendInvitation)
 }
