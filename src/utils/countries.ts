@@ -23,8 +23,11 @@ function matchesQuery(country: Country, query: string): boolean {
 /** Matches a name, ISO code or dial code. Favourites come first, in their given order. */
 export function searchCountries(query: string, favouriteIsos: readonly string[] = []): Country[] {
   const normalizedQuery = normalizeSearchText(query);
-  return [
+  const orderedCountries = [
     ...favouriteIsos.flatMap(iso => findCountry(iso) ?? []),
     ...COUNTRIES.filter(country => !favouriteIsos.includes(country.iso)),
-  ].filter(country => matchesQuery(country, normalizedQuery));
+  ];
+  return normalizedQuery === ''
+    ? orderedCountries
+    : orderedCountries.filter(country => matchesQuery(country, normalizedQuery));
 }

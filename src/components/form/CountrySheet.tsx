@@ -16,6 +16,8 @@ type CountrySheetProps = {
   onClose: () => void;
 };
 
+const INITIAL_OPTION_COUNT = 20;
+
 export function CountrySheet({
   isOpen,
   title = 'Country',
@@ -26,17 +28,19 @@ export function CountrySheet({
 }: CountrySheetProps): ReactElement {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
+  // The list is not virtualised, so the sheet opens with one screenful and the rest follows.
+  const optionLimit = useDeferredValue(isOpen) ? undefined : INITIAL_OPTION_COUNT;
   const options = useMemo(
     () =>
-      (isOpen ? searchCountries(deferredQuery, favouriteCountries) : []).map(
-        ({ iso, name, dialCode }): SelectOption => ({
+      searchCountries(deferredQuery, favouriteCountries)
+        .slice(0, optionLimit)
+        .map(({ iso, name, dialCode }): SelectOption => ({
           value: iso,
           label: name,
           detail: dialCode,
           icon: favouriteCountries?.includes(iso) ? 'star' : undefined,
-        }),
-      ),
-    [deferredQuery, favouriteCountries, isOpen],
+        })),
+    [deferredQuery, favouriteCountries, optionLimit],
   );
 
   function closeSheet(): void {

@@ -15,6 +15,10 @@ export type PhoneNumberFieldProps = FieldFrameProps &
     favouriteCountries?: readonly string[];
   };
 
+const Inputs = styled(Row)`
+  align-items: flex-end;
+`;
+
 const NumberSlot = styled.View`
   flex: 1 1 160px;
 `;
@@ -34,7 +38,7 @@ export function PhoneNumberField({
   const hasError = Boolean(errorMessage);
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} errorMessage={errorMessage}>
-      <Row $gap={12} $wrap>
+      <Inputs $gap={12} $wrap>
         <SelectButton
           label="Country"
           text={`${value.country} ${findCountry(value.country)?.dialCode ?? ''}`}
@@ -53,7 +57,7 @@ export function PhoneNumberField({
             {...props}
           />
         </NumberSlot>
-      </Row>
+      </Inputs>
       <CountrySheet
         isOpen={isSheetOpen}
         favouriteCountries={favouriteCountries}

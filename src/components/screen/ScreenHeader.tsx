@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useIsCompact } from '../../theme/useIsCompact';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { HeaderButton } from './HeaderButton';
@@ -20,11 +21,12 @@ const Container = styled.View`
   padding: 2px 6px;
 `;
 
-const Side = styled.View<{ $isTrailing?: boolean }>`
+// Equal minimum widths centre the title. A compact screen gives that space to the title.
+const Side = styled.View<{ $isCompact: boolean; $isTrailing?: boolean }>`
   flex: 1 0 auto;
   flex-direction: row;
   justify-content: ${({ $isTrailing }) => ($isTrailing ? 'flex-end' : 'flex-start')};
-  min-width: 88px;
+  min-width: ${({ theme, $isCompact }) => theme.touchTarget * ($isCompact ? 1 : 2)}px;
   min-height: ${({ theme }) => theme.touchTarget}px;
 `;
 
@@ -38,9 +40,10 @@ export function ScreenHeader({
   dismissLabel = 'Back',
   actions,
 }: ScreenHeaderProps): ReactElement {
+  const isCompact = useIsCompact();
   return (
     <Container>
-      <Side>
+      <Side $isCompact={isCompact}>
         {onDismiss &&
           (dismissLabel === 'Back' ? (
             <IconButton icon="chevron-back" label="Back" onPress={() => onDismiss()} />
@@ -53,7 +56,9 @@ export function ScreenHeader({
           {title}
         </Title>
       ) : null}
-      <Side $isTrailing>{actions}</Side>
+      <Side $isCompact={isCompact} $isTrailing>
+        {actions}
+      </Side>
     </Container>
   );
 }

@@ -27,13 +27,8 @@ const Column = styled(Fill)`
   max-width: ${({ theme }) => theme.maxContentWidth}px;
 `;
 
-const Header = styled(Row)`
-  align-items: flex-start;
+const Header = styled.View`
   padding: 2px 6px 6px ${({ theme }) => theme.gutter}px;
-`;
-
-const Titles = styled(Fill)`
-  padding-top: 1px;
 `;
 
 export function TabScreen({
@@ -50,14 +45,16 @@ export function TabScreen({
     <ScreenFrame>
       <Column>
         {header || (
-          <Header $gap={0}>
-            <Titles>
-              <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-            </Titles>
-            {actions}
+          <Header>
+            <Row $gap={0}>
+              <Fill>
+                <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+                  {title}
+                </Text>
+              </Fill>
+              {actions}
+            </Row>
+            {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
           </Header>
         )}
         {isScrollable ? (
