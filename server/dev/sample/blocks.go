@@ -1,6 +1,9 @@
 package sample
 
-import "strings"
+import (
+	"strings"
+	"unicode"
+)
 
 const (
 	lineHeight = 19.0
@@ -10,6 +13,9 @@ const (
 
 // setBodyFont evens out the fonts' different widths.
 func (d *document) setBodyFont(style string) {
+	if d.Sender.font == fontMono {
+		style = "B" // Regular Courier is too thin to survive conversion to black and white.
+	}
 	d.pdf.SetFont(d.Sender.font, style, map[string]float64{fontSerif: 14, fontSans: 12.5, fontMono: 12}[d.Sender.font])
 	d.pdf.SetLineWidth(0.9)
 }
@@ -100,16 +106,25 @@ func (d *document) writeSignature(name string) {
 	d.pdf.SetLineWidth(1.2)
 	d.pdf.MoveTo(x, baseline)
 	for _, letter := range name {
-		height, advance := 7+float64(letter%5)*3, 7+float64(letter%3)*2
-		if letter < 'a' {
-			height = 38
+		height, advance, loopWidth := 4+float64(letter%4)*3, 6+float64(letter%3)*3, float64(letter%5)*2
+		switch {
+		case letter == ' ':
+			x += 12
+			d.pdf.MoveTo(x, baseline)
+			continue
+		case unicode.IsUpper(letter):
+			height, advance, loopWidth = 42, 14, 12+float64(letter%7)*4
+		case strings.ContainsRune("bdfhklt", letter):
+			height = 26
+		case strings.ContainsRune("gjpqy", letter):
+			height = -16
 		}
-		d.pdf.CurveBezierCubicTo(x+advance*2, baseline-height, x-advance/2, baseline-height, x+advance, baseline+float64(letter%4))
+		d.pdf.CurveBezierCubicTo(x+advance+loopWidth, baseline-height, x+advance/2-loopWidth, baseline-height, x+advance, baseline)
 		x += advance
 	}
 	d.pdf.CurveTo(x+15, baseline+6, x+45, baseline-10)
 	d.pdf.DrawPath("D")
-	d.pdf.SetXY(margin, baseline+8)
+	d.pdf.SetXY(margin, baseline+12)
 	d.writeParagraphs(name)
 }
 

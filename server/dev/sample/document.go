@@ -59,6 +59,9 @@ func renderFax(fax Fax, kind template, index int) ([]byte, error) {
 	d.addPage()
 	d.writeLetterhead()
 	kind.writeFirstPage(d)
+	if fax.State != StateSpam && fax.Sender != anonymousCaller {
+		d.writeConfidentialityNotice()
+	}
 	for attachmentIndex := range fax.PageCount - 1 {
 		d.addPage()
 		d.writeRunningHead()

@@ -50,7 +50,7 @@ func (d *document) writeNameAndAddress(name, nameFont string, left float64, alig
 	d.pdf.SetXY(left, d.pdf.GetY()+6)
 	d.pdf.SetFont(nameFont, "B", 26)
 	d.pdf.CellFormat(0, 30, d.encode(name), "", 2, alignment, false, 0, "")
-	d.pdf.SetFont(d.Sender.font, "", 12)
+	d.setBodyFont("")
 	d.pdf.CellFormat(0, 18, d.encode(d.Sender.address), "", 2, alignment, false, 0, "")
 }
 
@@ -66,10 +66,18 @@ func (d *document) drawEmblem(centerX, centerY float64) {
 func (d *document) writeRunningHead() {
 	d.pdf.SetFont(d.Sender.font, "B", 12)
 	d.pdf.CellFormat(contentWidth/2, 18, d.encode(d.Sender.Organisation), "", 0, "L", false, 0, "")
-	d.pdf.SetFont(d.Sender.font, "", 12)
 	d.pdf.CellFormat(0, 18, fmt.Sprintf("Page %d of %d", d.pdf.PageNo(), d.PageCount), "", 1, "R", false, 0, "")
 	d.drawRule(d.pdf.GetY(), 1)
 	d.pdf.Ln(10)
+}
+
+func (d *document) writeConfidentialityNotice() {
+	const top = pageHeight - 92
+	d.drawRule(top, 0.6)
+	d.pdf.SetXY(margin, top+5)
+	d.pdf.SetFont(fontSans, "", 9.5)
+	d.pdf.MultiCell(0, 12, "CONFIDENTIAL: This fax is only for the recipient named in it. If it reached you in error, please call "+
+		d.Sender.Organisation+" and destroy every page.", "", "L", false)
 }
 
 func (d *document) drawRule(y, thickness float64) {

@@ -27,6 +27,7 @@ const (
 	refusalAreaCode    = "This number needs its area code."
 	refusalTooShort    = "This number is too short."
 	refusalTooLong     = "This number is too long. For another country, start with + and its code."
+	refusalPrefix      = "Check the first digits of this number."
 	refusalLength      = "This number has the wrong number of digits for its country."
 )
 
@@ -52,8 +53,7 @@ func Parse(field, input, region string) (string, error) {
 // without a plus sign. It returns "" for an empty, textual, placeholder or impossible callerID.
 func ParseCallerID(callerID, region string) string {
 	text := cleanInput(callerID)
-	digits := phonenumbers.NormalizeDigitsOnly(text)
-	if strings.Trim(digits, "0") == "" || slices.Contains(placeholderCallerIDs, digits) {
+	if slices.Contains(placeholderCallerIDs, phonenumbers.NormalizeDigitsOnly(text)) {
 		return ""
 	}
 	fallback := ""
@@ -66,7 +66,7 @@ func ParseCallerID(callerID, region string) string {
 			return formatE164(number)
 		}
 		// A number of a possible length may be in a range newer than libphonenumber's metadata.
-		if fallback == "" && number.GetNationalNumber() != 0 {
+		if fallback == "" {
 			fallback = formatE164(number)
 		}
 	}
@@ -128,7 +128,23 @@ func parseNumber(text, region string) (number *phonenumbers.PhoneNumber, refusal
 	case err != nil:
 		return nil, refusalTooShort
 	}
-	return number, checkLength(number)
+	if refusal := checkLength(number); refusal != "" {
+		return nil, refusal
+	}
+	if hasStrayPrefix(number) {
+		return nil, refusalPrefix
+	}
+	return number, ""
+}
+
+// hasStrayPrefix detects a repeated trunk prefix. libphonenumber removes one on each parse, so such
+// a number could change whenever it was parsed again.
+func hasStrayPrefix(number *phonenumbers.PhoneNumber) bool {
+	if number.GetItalianLeadingZero() && !phonenumbers.IsValidNumber(number) {
+		return true
+	}
+	reparsed, err := phonenumbers.Parse(formatE164(number), phonenumbers.UNKNOWN_REGION)
+	return err != nil || formatE164(reparsed) != formatE164(number)
 }
 
 func checkLength(number *phonenumbers.PhoneNumber) (refusal string) {
