@@ -56,8 +56,12 @@ func ParseCallerID(callerID, region string) string {
 	if slices.Contains(placeholderCallerIDs, phonenumbers.NormalizeDigitsOnly(text)) {
 		return ""
 	}
+	candidates := []string{"+" + text, text}
+	if isInNationalFormat(text, region) {
+		slices.Reverse(candidates)
+	}
 	fallback := ""
-	for _, candidate := range []string{text, "+" + text} {
+	for _, candidate := range candidates {
 		number, refusal := parseNumber(candidate, region)
 		if refusal != "" {
 			continue
@@ -71,6 +75,14 @@ func ParseCallerID(callerID, region string) string {
 		}
 	}
 	return fallback
+}
+
+// isInNationalFormat requires the trunk prefix where region writes one. Validity is not enough:
+// Germany's numbers vary so much in length that 493012345678 is also valid as a national number.
+func isInNationalFormat(text, region string) bool {
+	number, err := phonenumbers.Parse(text, region)
+	return err == nil && phonenumbers.NormalizeDigitsOnly(text) ==
+		phonenumbers.NormalizeDigitsOnly(phonenumbers.Format(number, phonenumbers.NATIONAL))
 }
 
 // Format returns number for display, such as "+1 415 555 0100". Text that is not a number is

@@ -62,6 +62,10 @@ func TestParseCallerIDReadsEveryProviderFormat(t *testing.T) {
 		{"447700900123", "US", "+447700900123"},
 		{"14155550142", "GB", "+14155550142"},
 		{"02079460123", "GB", "+442079460123"},
+		{"2079460123", "GB", "+442079460123"},
+		{"493012345678", "DE", "+493012345678"},
+		{"15105550119", "DE", "+15105550119"},
+		{"015105550119", "DE", "+4915105550119"},
 		{"442079460123", "ZZ", "+442079460123"},
 	} {
 		assert.Equal(t, test.expected, phone.ParseCallerID(test.callerID, test.region), test.callerID)
