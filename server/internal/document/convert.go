@@ -12,6 +12,10 @@ import (
 	"faxroom/server/internal/document/faxtiff"
 )
 
+// imageInset, in points, keeps a page's image inside the page despite rounding. A renderer would
+// resample an image that overhangs, however slightly, to one pixel more, and blur it.
+const imageInset = 0.01
+
 // encodedPage is a finished page, compressed so that hundreds fit in memory.
 type encodedPage struct {
 	png  []byte
@@ -68,7 +72,8 @@ func writeFlatPDF(pages []encodedPage) ([]byte, error) {
 	for index, page := range pages {
 		size := fpdf.SizeType{Wd: convertToPoints(page.size.X), Ht: convertToPoints(page.size.Y)}
 		pdf.AddPageFormat(fpdf.OrientationPortrait, size)
-		drawPNG(pdf, strconv.Itoa(index), page.png, fpdf.PointType{}, size)
+		imageSize := fpdf.SizeType{Wd: size.Wd - 2*imageInset, Ht: size.Ht - 2*imageInset}
+		drawPNG(pdf, strconv.Itoa(index), page.png, fpdf.PointType{X: imageInset, Y: imageInset}, imageSize)
 	}
 	return outputPDF(pdf)
 }

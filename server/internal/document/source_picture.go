@@ -2,12 +2,14 @@ package document
 
 import (
 	"bytes"
+	"cmp"
 	"context"
 	"encoding/binary"
 	"image"
 	"image/color"
 	_ "image/jpeg" // Registers the format for image.Decode.
 	_ "image/png"
+	"io"
 
 	"faxroom/server/internal/document/bitmap"
 	"faxroom/server/internal/document/faxtiff"
@@ -93,11 +95,25 @@ func (s *pictureSource) decodePage(ctx context.Context, _ int, selectSize sizeFu
 		return decodedPage{}, err
 	}
 	defer release()
-	picture, _, err := image.Decode(bytes.NewReader(s.data))
+	picture, _, err := image.Decode(contextReader{ctx: ctx, reader: bytes.NewReader(s.data)})
 	if err != nil {
-		return decodedPage{}, wrapMalformed(err)
+		return decodedPage{}, cmp.Or(ctx.Err(), wrapMalformed(err))
 	}
 	gray := bitmap.ResizeImage(picture, selectStoredSize(s.size, s.orientation, selectSize))
 	bitmap.NormalizeIllumination(gray)
 	return decodedPage{Bitmap: bitmap.Halftone(gray).Orient(s.orientation)}, nil
+}
+
+// contextReader stops a decoder when ctx ends. A progressive JPEG with thousands of scans would
+// otherwise run for minutes.
+type contextReader struct {
+	ctx    context.Context
+	reader io.Reader
+}
+
+func (r contextReader) Read(buffer []byte) (int, error) {
+	if err := r.ctx.Err(); err != nil {
+		return 0, err
+	}
+	return r.reader.Read(buffer)
 }
