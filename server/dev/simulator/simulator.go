@@ -31,8 +31,8 @@ type Options struct {
 	// A send is NEW for NewDuration, then INPROGRESS for InProgressDuration, then finished.
 	NewDuration        time.Duration
 	InProgressDuration time.Duration
-	// Convert turns a PDF into a TIFF or the reverse. If it is nil or fails, the document is
-	// served unchanged for both formats.
+	// Convert turns a PDF into a TIFF or the reverse; see NewConverter. If it is nil or fails,
+	// the document is served unchanged for both formats.
 	Convert func(ctx context.Context, document []byte, target Format) ([]byte, error)
 	// StateDirectory, if set, keeps accounts, tokens and faxes across restarts. Faults are not kept.
 	StateDirectory string

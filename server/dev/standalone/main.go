@@ -26,6 +26,7 @@ import (
 	"faxroom/server/dev/mailcatcher"
 	"faxroom/server/dev/pushcatcher"
 	"faxroom/server/dev/simulator"
+	"faxroom/server/internal/document"
 )
 
 type settings struct {
@@ -68,6 +69,7 @@ func run(ctx context.Context, arguments []string, output io.Writer) error {
 	if err != nil {
 		return err
 	}
+	parsed.simulator.Convert = simulator.NewConverter(document.NewProcessor(document.Config{}))
 	provider, err := simulator.New(parsed.simulator)
 	if err != nil {
 		return err
