@@ -27,4 +27,5 @@ type Service struct {
 
 // RegisterJobs adds the package's workers and schedules to s.Jobs.
 func (s *Service) RegisterJobs() {
+	s.registerOutboundJobs()
 }
