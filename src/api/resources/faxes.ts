@@ -1,0 +1,62 @@
+import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { format } from 'date-fns';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../services';
+import { callApi } from '../client';
+import { useExport } from '../files';
+import * as sdk from '../generated';
+import type { Fax, ReplyEvent } from '../generated';
+import type { Mutation } from '../hooks';
+import { queryKeys } from '../queryKeys';
+import { evictFaxes, faxArrivals } from '../sync/syncChanges';
+
+/** Under half of the server's 45-second expiry, so that one lost request leaves no gap. */
+const PRESENCE_INTERVAL_MS = 20_000;
+
+export function useDeleteFax(): Mutation<string> {
+  const queryClient = useQueryClient();
+  const { files } = useServices();
+  return useMutation({
+    mutationFn: (id: string) => callApi(() => sdk.deleteFax({ path: { id } })),
+    onSuccess: (_result, id) => evictFaxes({ queryClient, files }, [id]),
+  });
+}
+
+export function getFileBaseName({ receivedAt }: Fax): string {
+  return `fax-${format(receivedAt, 'yyyy-MM-dd-HHmmss')}`;
+}
+
+export function useDownloadFax(): Mutation<Fax, boolean> {
+  return useExport(fax => ({ url: `/faxes/${fax.id}/download`, baseName: getFileBaseName(fax) }));
+}
+
+export function useReplies(id: string): UseQueryResult<ReplyEvent[]> {
+  return useQuery({
+    queryKey: queryKeys.replies(id),
+    queryFn: async () => (await callApi(() => sdk.listReplies({ path: { id } }))).replyEvents,
+  });
+}
+
+/** Shows this member as replying to the fax while the calling component is mounted. */
+export function useReplyPresence(id: string | undefined): void {
+  useEffect(() => {
+    if (id === undefined) {
+      return;
+    }
+    // Presence is advisory and expires by itself, so a failure needs no handling.
+    const startPresence = (): Promise<unknown> =>
+      callApi(() => sdk.startReplyPresence({ path: { id } })).catch(() => {});
+    let lastRequest = startPresence();
+    const timer = setInterval(() => (lastRequest = startPresence()), PRESENCE_INTERVAL_MS);
+    return () => {
+      clearInterval(timer);
+      lastRequest.then(() => callApi(() => sdk.endReplyPresence({ path: { id } }))).catch(() => {});
+    };
+  }, [id]);
+}
+
+/** Calls `listener` once for each fax that arrives while the app runs. Spam is left out. */
+export function useFaxArrivals(listener: (fax: Fax) => void): void {
+  const handleArrival = useEffectEvent(listener);
+  useEffect(() => faxArrivals.subscribe(fax => handleArrival(fax)), []);
+}

@@ -1,0 +1,43 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { callApi } from '../client';
+import * as sdk from '../generated';
+import type { Member, Profile } from '../generated';
+import { useApiMutation, type Mutation } from '../hooks';
+import { queryKeys } from '../queryKeys';
+
+/** Includes pending invitations, whose `joinedAt` is null. */
+export function useMembers(): UseQueryResult<Member[]> {
+  return useQuery({
+    queryKey: queryKeys.members,
+    queryFn: async () => (await callApi(() => sdk.listMembers())).members,
+  });
+}
+
+export function useInviteMember(): Mutation<string, Member> {
+  return useApiMutation(email => sdk.inviteMember({ body: { email } }), {
+    staleKeys: [queryKeys.members],
+  });
+}
+
+/** Removes a member or revokes an invitation. With the caller's own ID, leaves the team. */
+export function useRemoveMember(): Mutation<string> {
+  return useApiMutation(id => sdk.removeMember({ path: { id } }), {
+    staleKeys: [queryKeys.profile, queryKeys.members],
+  });
+}
+
+export function useResendInvitation(): Mutation<string> {
+  return useApiMutation(id => sdk.resendInvitation({ path: { id } }));
+}
+
+export function useAcceptInvitation(): Mutation<string, Profile> {
+  return useApiMutation(id => sdk.acceptInvitation({ path: { id } }), {
+    resultKey: queryKeys.profile,
+  });
+}
+
+export function useDeclineInvitation(): Mutation<string, Profile> {
+  return useApiMutation(id => sdk.declineInvitation({ path: { id } }), {
+    resultKey: queryKeys.profile,
+  });
+}

@@ -1,0 +1,97 @@
+import { v4 as createUuid } from 'uuid';
+import type { SupportMessageCreation, SupportRequest } from '../api';
+import type { PickedFile } from '../services';
+import {
+  getAttachmentDirectory,
+  type ComposeDraft,
+  type DraftAttachment,
+  type DraftFields,
+} from './composeDraft';
+import { draftCreated, draftRemoved, updateDraft } from './slices/drafts';
+import { saveSupportDraft } from './slices/supportDraft';
+import type { AppThunk, RootState } from './store';
+
+const EMPTY_FIELDS: DraftFields = {
+  number: '',
+  country: 'US',
+  recipientName: '',
+  recipientOrganisation: '',
+  hasCoverSheet: true,
+  coverText: '',
+  attachments: [],
+};
+
+export function selectDraft(state: RootState, draftId?: string): ComposeDraft | undefined {
+  return state.drafts.find(({ id }) => id === draftId);
+}
+
+function getDraftPurpose({ replyToFaxId, sourceFaxId }: Partial<DraftFields>): string {
+  if (replyToFaxId) {
+    return `reply:${replyToFaxId}`;
+  }
+  return sourceFaxId ? `forward:${sourceFaxId}` : 'new';
+}
+
+/**
+ * Returns the draft that answers `fields.replyToFaxId`, forwards `fields.sourceFaxId` or, with
+ * neither, is a new fax. When there is none, creates it from `fields`.
+ */
+export function openDraft(fields: Partial<DraftFields> = {}): AppThunk<ComposeDraft> {
+  return (dispatch, getState) => {
+    const purpose = getDraftPurpose(fields);
+    const existingDraft = getState().drafts.find(draft => getDraftPurpose(draft) === purpose);
+    const identity = { id: createUuid(), idempotencyKey: createUuid() };
+    return (
+      existingDraft ?? dispatch(draftCreated({ ...EMPTY_FIELDS, ...fields, ...identity })).payload
+    );
+  };
+}
+
+/** Does nothing to a draft that was sent, whose attachments the queue still needs. */
+export function discardDraft(draftId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    if (selectDraft(getState(), draftId)) {
+      dispatch(draftRemoved(draftId));
+      await services.files.deletePath(getAttachmentDirectory(draftId));
+    }
+  };
+}
+
+/** Copies the files into app storage, in order. Rejects at the first that cannot be copied. */
+export function addAttachments(draftId: string, files: PickedFile[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    for (const file of files) {
+      const { name, mimeType, sizeBytes } = file;
+      // iOS displays a local image only when its path has an extension.
+      const extension = /\w+$/.exec(mimeType)?.[0] ?? 'bin';
+      const path = `${getAttachmentDirectory(draftId)}/${createUuid()}.${extension}`;
+      await services.files.importFile(file, path);
+      const draft = selectDraft(getState(), draftId);
+      if (!draft) {
+        return services.files.deletePath(path);
+      }
+      const attachment: DraftAttachment = { path, name, mimeType, sizeBytes };
+      const attachments = [...draft.attachments, attachment];
+      dispatch(updateDraft({ id: draftId, changes: { attachments } }));
+    }
+  };
+}
+
+export function removeAttachment(draftId: string, path: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, { services }) => {
+    const draft = selectDraft(getState(), draftId);
+    if (draft) {
+      const attachments = draft.attachments.filter(attachment => attachment.path !== path);
+      dispatch(updateDraft({ id: draftId, changes: { attachments } }));
+      await services.files.deletePath(path);
+    }
+  };
+}
+
+/** Saves the message as the support draft, and returns it with the key to send it under. */
+export function prepareSupportRequest(message: SupportMessageCreation): AppThunk<SupportRequest> {
+  return (dispatch, getState) => {
+    const { payload } = dispatch(saveSupportDraft(message));
+    return getState().supportDraft ?? payload;
+  };
+}
