@@ -126,7 +126,7 @@ func (p *Processor) renderAttachments(ctx context.Context, attachments []Attachm
 
 // renderAttachment adds the size of each page to byteCount, which all attachments of a fax share.
 func (p *Processor) renderAttachment(ctx context.Context, data []byte, byteCount *atomic.Int64) ([]encodedPage, error) {
-	ctx, cancel := context.WithTimeoutCause(ctx, attachmentTimeout, pdfrender.ErrTimeout)
+	ctx, cancel := context.WithTimeoutCause(ctx, attachmentTimeout, pdfrender.ErrTooComplex)
 	defer cancel()
 	file, err := p.openSource(ctx, data)
 	if err != nil {

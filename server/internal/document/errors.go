@@ -4,6 +4,8 @@ import (
 	"errors"
 	"fmt"
 
+	"golang.org/x/image/tiff"
+
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/document/faxtiff"
 	"faxroom/server/internal/document/pdfrender"
@@ -34,12 +36,14 @@ func explainError(err error, subject, field string) error {
 		cause = "isn't a PDF, JPEG, PNG or TIFF file. Save it as one of those and try again."
 	case errors.Is(err, pdfrender.ErrPasswordRequired):
 		cause = "is protected by a password. Use a copy without one."
-	case errors.Is(err, pdfrender.ErrTimeout):
-		cause = "is too complex and took too long to read."
+	case errors.Is(err, pdfrender.ErrTooComplex):
+		cause = "is too complex to read. Try a copy with a lower resolution."
 	case errors.Is(err, errTooManyPages), errors.Is(err, faxtiff.ErrTooManyPages):
 		code, cause = apperror.CodeTooLarge, fmt.Sprintf("has more than %d pages.", MaxPageCount)
 	case errors.Is(err, errTooManyPixels):
 		code, cause = apperror.CodeTooLarge, "is too large a picture to read."
+	case errors.As(err, new(tiff.UnsupportedError)):
+		cause = "is a kind of TIFF that can't be read. Try it as a PDF."
 	case errors.Is(err, errComposedTooLarge):
 		code, cause = apperror.CodeTooLarge, "makes this fax too large to send. Send it in smaller parts."
 	case errors.Is(err, errMalformed), errors.Is(err, pdfrender.ErrMalformed):

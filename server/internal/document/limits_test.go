@@ -98,6 +98,27 @@ func TestSlowPDFIsRefusedAfterTheTimeout(t *testing.T) {
 	}
 }
 
+func TestPDFThatExhaustsMemoryIsRefused(t *testing.T) {
+	t.Parallel()
+	data := make([]byte, 256<<20)
+	copy(data, buildPDF(1, letterMediaBox, "", ""))
+
+	_, err := processor.Compose(t.Context(), attachData("large.pdf", data))
+
+	assertRefusal(t, err, apperror.CodeUnreadableDocument, "“large.pdf” is too complex")
+}
+
+func TestUnsupportedTIFFCompressionIsNotCalledDamage(t *testing.T) {
+	t.Parallel()
+	const compressionTag, compressionJPEG = 259, 7
+	data := buildTIFF(tinyPage)
+	setTIFFTag(t, data, compressionTag, compressionJPEG)
+
+	_, err := processor.Compose(t.Context(), attachData("scan.tif", data))
+
+	assertRefusal(t, err, apperror.CodeUnreadableDocument, "“scan.tif” is a kind of TIFF")
+}
+
 func TestCallerDeadlineIsNotReportedAsADamagedFile(t *testing.T) {
 	t.Parallel()
 	ctx, cancel := context.WithTimeout(t.Context(), 300*time.Millisecond)

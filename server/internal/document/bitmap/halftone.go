@@ -11,7 +11,7 @@ const (
 	edgeRadius   = 2
 	edgeContrast = 56
 
-	illuminationBlockSize = 24
+	illuminationBlockSize = 10
 	// minPaperLevel stops NormalizeIllumination from turning a large dark shape into paper.
 	minPaperLevel = 72
 )
@@ -67,7 +67,7 @@ func NormalizeIllumination(gray *image.Gray) {
 			blocks.Pix[y*blocks.Stride+x] = byte(max(lightest, minPaperLevel))
 		}
 	}
-	// A morphological closing fills dark shapes a few blocks wide, such as bold headings, and leaves
+	// A morphological closing fills dark shapes up to half an inch wide, such as bold headings, and leaves
 	// the outline of a larger shadow where it is.
 	blocks = filterBlocks(blocks, func(_, lightest int) int { return lightest })
 	blocks = filterBlocks(blocks, func(darkest, _ int) int { return darkest })
@@ -77,7 +77,7 @@ func NormalizeIllumination(gray *image.Gray) {
 }
 
 func filterBlocks(blocks *image.Gray, selectLevel func(darkest, lightest int) int) *image.Gray {
-	const radius = 3
+	const radius = 5
 	filtered := image.NewGray(blocks.Rect)
 	for index := range filtered.Pix {
 		x, y := index%filtered.Stride, index/filtered.Stride

@@ -20,7 +20,7 @@ import (
 var (
 	ErrPasswordRequired = errors.New("PDF requires a password")
 	ErrMalformed        = errors.New("PDF is malformed")
-	ErrTimeout          = errors.New("PDFium call exceeded callTimeout")
+	ErrTooComplex       = errors.New("PDF exceeds its time or memory limit")
 )
 
 // Document is an open PDF with its own PDFium instance. It is not safe for concurrent use.
@@ -105,7 +105,7 @@ func (d *Document) referToPage(pageIndex int) requests.Page {
 
 // runWithTimeout runs call, kills the instance if ctx or callTimeout ends first, and classifies the error.
 func (d *Document) runWithTimeout(ctx context.Context, call func() error) error {
-	ctx, cancel := context.WithTimeoutCause(ctx, d.callTimeout, ErrTimeout)
+	ctx, cancel := context.WithTimeoutCause(ctx, d.callTimeout, ErrTooComplex)
 	defer cancel()
 	killed := make(chan struct{})
 	stopKill := context.AfterFunc(ctx, func() {

@@ -17,11 +17,7 @@ import (
 	"github.com/tetratelabs/wazero/experimental"
 )
 
-const (
-	maxInstanceCount       = 4
-	maxInstanceMemoryBytes = 192 << 20
-	wasmPageBytes          = 64 << 10
-)
+const maxInstanceCount = 4
 
 // Engine compiles PDFium on first use, which takes seconds unless the compilation is cached.
 type Engine struct {
@@ -63,7 +59,6 @@ func (e *Engine) acquireInstance(ctx context.Context) (pdfium.Pdfium, error) {
 func compileModule(cacheDirectory string) (pdfium.Pool, error) {
 	runtimeConfig := wazero.NewRuntimeConfig().
 		WithCoreFeatures(api.CoreFeaturesV2 | experimental.CoreFeaturesExceptionHandling).
-		WithMemoryLimitPages(maxInstanceMemoryBytes / wasmPageBytes).
 		WithCloseOnContextDone(true) // Without it, Kill does not interrupt a running call.
 	if cacheDirectory != "" {
 		cache, err := wazero.NewCompilationCacheWithDir(cacheDirectory)
@@ -73,6 +68,7 @@ func compileModule(cacheDirectory string) (pdfium.Pool, error) {
 		runtimeConfig = runtimeConfig.WithCompilationCache(cache)
 	}
 	return webassembly.Init(webassembly.Config{
+		Context:       experimental.WithMemoryAllocator(context.Background(), experimental.MemoryAllocatorFunc(allocateMemory)),
 		MaxTotal:      maxInstanceCount,
 		RuntimeConfig: runtimeConfig,
 		FSConfig:      wazero.NewFSConfig(), // The default mounts the host's root directory.
