@@ -5,12 +5,10 @@ package main
 import (
 	"cmp"
 	"context"
-	"errors"
 	"flag"
 	"fmt"
 	"log/slog"
 	"net"
-	"net/http"
 	"os"
 	"os/signal"
 	"syscall"
@@ -66,11 +64,6 @@ func run(ctx context.Context, isReset bool) error {
 		return fmt.Errorf("load the sample workspace: %w", err)
 	}
 
-	server := &http.Server{Handler: newHandler(running)}
-	context.AfterFunc(ctx, func() { server.Close() })
 	fmt.Println("Faxroom development server:", publicURL)
-	if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
-		return err
-	}
-	return running.App.Stop(ctx)
+	return running.App.Serve(ctx, listener, newHandler(running))
 }

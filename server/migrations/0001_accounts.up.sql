@@ -37,12 +37,12 @@ CREATE TABLE devices (
 -- A hash index, because a token can be longer than a B-tree entry.
 CREATE INDEX devices_token ON devices USING hash (token);
 
--- The devices that a notification job has reached, so that its retry skips them.
+-- The devices that were notified of an event, so that a repeated job skips them.
 CREATE TABLE notification_deliveries (
-    job_id     bigint NOT NULL,
+    event_key  text NOT NULL,
     session_id uuid NOT NULL,
     created_at timestamptz NOT NULL DEFAULT now(),
-    PRIMARY KEY (job_id, session_id)
+    PRIMARY KEY (event_key, session_id)
 );
 
 -- The state (none, trial, active or expired) is derived from the two dates.

@@ -19,6 +19,9 @@ import (
 	"faxroom/server/internal/application"
 	"faxroom/server/internal/config"
 	"faxroom/server/internal/encryption"
+	"faxroom/server/internal/openapi"
+	"faxroom/server/internal/push"
+	"faxroom/server/internal/support"
 )
 
 // StandIns are the outside services, each on a free loopback port.
@@ -41,10 +44,10 @@ func StartStandIns(providerOptions simulator.Options) (*StandIns, error) {
 	if err != nil {
 		return nil, err
 	}
-	push := &pushcatcher.Catcher{}
+	pushGateway := &pushcatcher.Catcher{}
 	return &StandIns{
-		Provider: provider, Mail: mail, Push: push,
-		providerServer: httptest.NewServer(provider), pushServer: httptest.NewServer(push),
+		Provider: provider, Mail: mail, Push: pushGateway,
+		providerServer: httptest.NewServer(provider), pushServer: httptest.NewServer(pushGateway),
 	}, nil
 }
 
@@ -58,6 +61,13 @@ func (s *StandIns) BuildConfig(publicURL string) config.Config {
 		PollInterval:   2 * time.Second,
 		Mail:           s.Mail.BuildMailConfig(),
 		CacheDirectory: GetDataDirectory("cache"),
+		// Every test signs in from the same loopback address.
+		SignInClientLimit: 1_000_000,
+		Push:              push.Config{URL: s.pushServer.URL, BundleID: "com.faxroom.app"},
+		SupportRecipients: map[openapi.SupportTopic]support.Recipients{
+			openapi.SupportTopicSupport: {Default: "support@faxroom.example"},
+			openapi.SupportTopicSales:   {Default: "sales@faxroom.example"},
+		},
 	}
 }
 

@@ -31,14 +31,23 @@ var statusByCode = map[apperror.Code]int{
 	apperror.CodeUnavailable:          http.StatusServiceUnavailable,
 }
 
-var errRequestTooLarge = apperror.New(apperror.CodeTooLarge, "This request is too large.")
+// statusClientClosedRequest keeps an abandoned request out of the 5xx counts. No client receives it.
+const statusClientClosedRequest = 499
 
 // writeError answers with the refusal in err. Any other error is logged and answered with 500.
 func (s *Server) writeError(w http.ResponseWriter, r *http.Request, err error) {
 	refusal := toRefusal(err)
 	status := statusByCode[refusal.Code]
-	if status >= http.StatusInternalServerError && r.Context().Err() == nil {
-		s.Logger.ErrorContext(r.Context(), "request failed", "route", r.Pattern, "error", err)
+	if status >= http.StatusInternalServerError {
+		if r.Context().Err() != nil {
+			status = statusClientClosedRequest
+		} else {
+			s.Logger.ErrorContext(r.Context(), "request failed", "request_id", w.Header().Get(requestIDHeader), "route", r.Pattern, "error", err)
+		}
+	}
+	if recorder, ok := w.(*statusRecorder); ok && recorder.status != 0 {
+		// Only a broken connection tells the client that a started response is incomplete.
+		panic(http.ErrAbortHandler)
 	}
 	body := openapi.Error{Code: openapi.ErrorCode(refusal.Code), Message: refusal.Message}
 	if refusal.Field != "" {
@@ -53,8 +62,8 @@ func toRefusal(err error) *apperror.Error {
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok {
 		return refusal
 	}
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		return errRequestTooLarge
+	if refusal := getSizeRefusal(err); refusal != nil {
+		return refusal
 	}
 	if database.IsInvalidText(err) {
 		return apperror.New(apperror.CodeInvalid, "The text contains a character that can't be saved.")
@@ -64,8 +73,8 @@ func toRefusal(err error) *apperror.Error {
 
 // writeDecodingError answers a request whose parameters or body the generated code cannot decode.
 func (s *Server) writeDecodingError(w http.ResponseWriter, r *http.Request, err error) {
-	if _, ok := errors.AsType[*http.MaxBytesError](err); ok {
-		s.writeError(w, r, errRequestTooLarge)
+	if refusal := getSizeRefusal(err); refusal != nil {
+		s.writeError(w, r, refusal)
 		return
 	}
 	refusal := apperror.New(apperror.CodeMalformed, "The request's body is missing or isn't in the expected format.")

@@ -8,11 +8,15 @@ import (
 	"net/netip"
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/auth"
+	"faxroom/server/internal/bulletin"
 	"faxroom/server/internal/fax"
+	"faxroom/server/internal/notification"
 	"faxroom/server/internal/openapi"
+	"faxroom/server/internal/support"
 	"faxroom/server/internal/workspace"
 )
 
@@ -26,11 +30,15 @@ type Server struct {
 	BillingWebhookSecret []byte
 	IsPushAvailable      bool
 
-	Logger     *slog.Logger
-	Pool       *pgxpool.Pool
-	Auth       *auth.Service
-	Workspaces *workspace.Service
-	Faxes      *fax.Service
+	Logger        *slog.Logger
+	Metrics       *prometheus.Registry
+	Pool          *pgxpool.Pool
+	Auth          *auth.Service
+	Workspaces    *workspace.Service
+	Faxes         *fax.Service
+	Bulletins     *bulletin.Service
+	Support       *support.Service
+	Notifications *notification.Service
 }
 
 // NewHandler returns the HTTP handler of the whole API.
@@ -44,9 +52,11 @@ func NewHandler(server *Server) http.Handler {
 			RequestErrorHandlerFunc:  server.writeDecodingError,
 			ResponseErrorHandlerFunc: server.writeError,
 		})
-	return openapi.HandlerWithOptions(operations, openapi.StdHTTPServerOptions{
-		BaseRouter:       mux,
-		Middlewares:      []openapi.MiddlewareFunc{server.requireAccess},
+	routes := openapi.HandlerWithOptions(operations, openapi.StdHTTPServerOptions{
+		BaseRouter: mux,
+		// The last one runs first.
+		Middlewares:      []openapi.MiddlewareFunc{server.requireAccess, server.limitRequests},
 		ErrorHandlerFunc: server.writeDecodingError,
 	})
+	return server.observeRequests(server.recoverPanics(routes))
 }

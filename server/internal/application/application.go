@@ -11,12 +11,18 @@ import (
 
 	"faxroom/server/internal/api"
 	"faxroom/server/internal/auth"
+	"faxroom/server/internal/bulletin"
 	"faxroom/server/internal/config"
 	"faxroom/server/internal/efax"
 	"faxroom/server/internal/encryption"
 	"faxroom/server/internal/fax"
 	"faxroom/server/internal/job"
 	"faxroom/server/internal/mail"
+	"faxroom/server/internal/maintenance"
+	"faxroom/server/internal/notification"
+	"faxroom/server/internal/push"
+	"faxroom/server/internal/subscription"
+	"faxroom/server/internal/support"
 	"faxroom/server/internal/workspace"
 )
 
@@ -44,7 +50,7 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 	provider := efax.NewClient(settings.FaxProviderURL)
 
 	server := &api.Server{
-		Logger: logger, Pool: pool, TrustedProxies: settings.TrustedProxies,
+		Logger: logger, Metrics: newMetricsRegistry(pool), Pool: pool, TrustedProxies: settings.TrustedProxies,
 		BillingWebhookSecret: settings.BillingWebhookSecret, IsPushAvailable: settings.Push.URL != "",
 	}
 	server.Auth = &auth.Service{
@@ -60,6 +66,17 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 		PollInterval: settings.PollInterval,
 	}
 	server.Faxes.RegisterJobs()
+	server.Bulletins = &bulletin.Service{Pool: pool}
+	server.Support = &support.Service{Pool: pool, Jobs: jobs, Mail: mailSender, RecipientsByTopic: settings.SupportRecipients}
+	server.Support.RegisterJobs()
+	server.Notifications = &notification.Service{Pool: pool, Jobs: jobs}
+	if server.IsPushAvailable {
+		server.Notifications.Gateway = push.NewClient(settings.Push)
+	}
+	server.Notifications.RegisterJobs()
+	expiryWarner := &subscription.ExpiryWarner{Pool: pool, Jobs: jobs, Mail: mailSender}
+	expiryWarner.RegisterJobs()
+	maintenance.RegisterJobs(jobs, pool)
 
 	return &Application{Server: server, Handler: api.NewHandler(server), Jobs: jobs}, nil
 }

@@ -2,11 +2,14 @@
 package config
 
 import (
+	"log/slog"
 	"net/netip"
 	"time"
 
 	"faxroom/server/internal/mail"
+	"faxroom/server/internal/openapi"
 	"faxroom/server/internal/push"
+	"faxroom/server/internal/support"
 )
 
 // Config is described variable by variable in docs/deployment.md.
@@ -28,5 +31,10 @@ type Config struct {
 	TrustedProxies       []netip.Prefix
 	BillingWebhookSecret []byte
 	// Push.URL is empty when there is no gateway.
-	Push push.Config
+	Push              push.Config
+	SupportRecipients map[openapi.SupportTopic]support.Recipients
+	HTTPAddress       string
+	// MetricsAddress is empty when metrics are not served.
+	MetricsAddress string
+	LogLevel       slog.Level
 }

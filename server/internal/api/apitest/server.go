@@ -58,7 +58,7 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	running, err := environment.Start(t.Context(), standIns, settings, pool, logger)
 	require.NoError(t, err)
-	httpServer.Config.Handler = running.App.Handler
+	httpServer.Config = running.App.NewHTTPServer(running.App.Handler)
 	httpServer.Start()
 	t.Cleanup(func() {
 		ctx, cancel := context.WithTimeout(context.Background(), time.Second)
