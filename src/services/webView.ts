@@ -17,6 +17,8 @@ export interface WebViewProps {
   onMessage(message: string): void;
   ref?: Ref<WebViewHandle>;
   accessibilityLabel: string;
+  /** Keeps a surrounding ScrollView on Android from taking the page's vertical drags. */
+  capturesDrags?: boolean;
   /** The view fills its parent by default. */
   style?: StyleProp<ViewStyle>;
   testID?: string;

@@ -59,3 +59,8 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase()
     .trim();
 }
+
+/** "Dana Ortiz" → "Dana". */
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0];
+}

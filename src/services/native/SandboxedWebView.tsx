@@ -11,6 +11,7 @@ export function SandboxedWebView({
   onMessage,
   ref,
   accessibilityLabel,
+  capturesDrags = false,
   style,
   testID,
 }: WebViewProps): ReactElement {
@@ -49,8 +50,7 @@ export function SandboxedWebView({
       setSupportMultipleWindows={false}
       bounces={false}
       overScrollMode="never"
-      // Keeps a surrounding ScrollView on Android from taking the page's gestures.
-      nestedScrollEnabled
+      nestedScrollEnabled={capturesDrags}
       containerStyle={style}
       style={styles.webView}
       accessibilityLabel={accessibilityLabel}
