@@ -3,9 +3,13 @@ import type { LocalNotification, PushMessage, PushService } from '../../src/serv
 import { createEmitter } from '../../src/services/emitter';
 import type { DeviceStore } from './deviceState';
 
+type NotificationText = Omit<LocalNotification, 'faxId'>;
+
+const DEFAULT_TEXT: NotificationText = { title: 'New fax', body: 'A fax has arrived.' };
+
 export interface PushControls {
   /** Delivers a new-fax push in the foreground, unless the device cannot receive one. */
-  emitPushMessage(faxId: string): void;
+  emitPushMessage(faxId: string, text?: NotificationText): void;
   /** Taps the notification of a fax. For a cold start, set `launchFaxId` and restart. */
   openNotification(faxId: string): void;
 }
@@ -21,9 +25,9 @@ export function createFakePush(store: DeviceStore): { push: PushService; control
     }
   }
 
-  function emitPushMessage(faxId: string): void {
+  function emitPushMessage(faxId: string, text = DEFAULT_TEXT): void {
     if (store.getState().pushPermission === 'granted') {
-      showNotification({ faxId, title: 'New fax', body: 'A fax has arrived.' });
+      showNotification({ faxId, ...text });
       messages.emit({ faxId });
     }
   }

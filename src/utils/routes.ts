@@ -13,9 +13,9 @@ export type RootStackParamList = {
   // First run
   Welcome: undefined;
   CheckEmail: { email: string };
-  Invitation: undefined;
+  Invitation: { formerWorkspaceName?: string } | undefined;
   Setup: undefined;
-  JoinTeam: undefined;
+  SignInLink: { token: string };
 
   // Faxes
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -1,7 +1,7 @@
 import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, callPublicApi } from '../client';
 import * as sdk from '../generated';
-import type { AccountUpdate, DeviceRegistration, Member, Profile } from '../generated';
+import type { Account, AccountUpdate, DeviceRegistration, Member, Profile } from '../generated';
 import { useApiMutation, type Mutation } from '../hooks';
 import { queryKeys } from '../queryKeys';
 
@@ -17,6 +17,11 @@ export function useProfile(): UseQueryResult<Profile> {
 /** Returns the signed-in account's membership. Never starts a request, so any row may call it. */
 export function useCurrentMember(): Member | undefined {
   return useQuery({ ...profileQuery, enabled: false, select: profile => profile.member }).data;
+}
+
+/** Returns undefined while signed out. Never starts a request. */
+export function useCurrentAccount(): Account | undefined {
+  return useQuery({ ...profileQuery, enabled: false, select: profile => profile.account }).data;
 }
 
 export function useIsOwner(): boolean {
