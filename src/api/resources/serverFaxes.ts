@@ -114,11 +114,11 @@ export function useServerFax(id: string | undefined): FaxState {
     await ensureSyncCursor(queryClient);
     try {
       return await requestFax(queryClient, () => sdk.getFax({ path: { id: faxId } }));
-    } catch (error) {
-      if (toApiError(error).code === 'not_found') {
+    } catch (cause) {
+      if (toApiError(cause).code === 'not_found') {
         evictFaxes({ queryClient, files }, [faxId]);
       }
-      throw error;
+      throw cause;
     }
   }
 
