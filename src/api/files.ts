@@ -16,9 +16,13 @@ const EXTENSIONS_BY_MIME_TYPE: Record<string, string> = {
   'text/csv': 'csv',
 };
 
-/** A fax without `pageNumber` stands for its thumbnail. */
+/**
+ * A fax without `pageNumber` stands for its thumbnail. `remoteNumber` is the fax's own: a retry to
+ * another number renders its cover sheet again, so it is part of the cache key.
+ */
 export type FaxImageSource =
-  { faxId: string; pageNumber?: number } | { previewId: string; pageNumber: number };
+  | { faxId: string; remoteNumber: string; pageNumber?: number }
+  | { previewId: string; pageNumber: number };
 
 export interface FaxImage {
   uri: string;
@@ -43,8 +47,7 @@ function downloadFile(
   );
 }
 
-/** Returns the route of `source`, which is also its path under the image directory. */
-export function getImageRoute(source: FaxImageSource): string {
+function getImageRoute(source: FaxImageSource): string {
   if ('previewId' in source) {
     return `/outbound-previews/${source.previewId}/pages/${source.pageNumber}`;
   }
@@ -52,10 +55,16 @@ export function getImageRoute(source: FaxImageSource): string {
   return `/faxes/${source.faxId}/${image}`;
 }
 
+/** Returns the path of `source` in app storage, which also identifies the image. */
+export function getImagePath(source: FaxImageSource): string {
+  const suffix = 'faxId' in source ? `-${source.remoteNumber.replace(/\D/g, '')}` : '';
+  return `${IMAGE_DIRECTORY}${getImageRoute(source)}${suffix}.png`;
+}
+
 /** Reads the image from app storage, downloading it first if needed. Rejects with an `ApiError`. */
-export async function loadImage(files: FileService, route: string): Promise<FaxImage> {
-  const path = `${IMAGE_DIRECTORY}${route}.png`;
-  const { uri, headers } = await downloadFile(files, { url: route }, path);
+export async function loadImage(files: FileService, source: FaxImageSource): Promise<FaxImage> {
+  const path = getImagePath(source);
+  const { uri, headers } = await downloadFile(files, { url: getImageRoute(source) }, path);
   return { uri, path, isIncomplete: headers[INCOMPLETE_HEADER] === 'true' };
 }
 

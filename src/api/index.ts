@@ -1,5 +1,5 @@
 export { ApiError, toApiError, type ApiErrorCode } from './ApiError';
-export { getImageRoute, loadImage, type FaxImage, type FaxImageSource } from './files';
+export { getImagePath, loadImage, type FaxImage, type FaxImageSource } from './files';
 export type * from './generated/types.gen';
 export type { Mutation, PagedList } from './hooks';
 export type { OutboundForm } from './outboundForm';

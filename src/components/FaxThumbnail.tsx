@@ -9,7 +9,9 @@ const PAGE_ASPECT_RATIO = 8.5 / 11;
 
 interface FaxThumbnailProps {
   /** Without a fax, as for a send that is still queued, a document icon shows. */
-  fax?: Pick<Fax, 'id' | 'status' | 'pageRotations'>;
+  fax?: Pick<Fax, 'id' | 'remoteNumber' | 'status' | 'pageRotations'>;
+  /** Defaults to the first page. */
+  pageNumber?: number;
   width?: number;
 }
 
@@ -27,10 +29,15 @@ const Frame = styled.View<{ $width: number; $height: number; $hasImage: boolean 
 `;
 
 /** Decorative: the row that contains it carries the label. */
-export function FaxThumbnail({ fax, width = 56 }: FaxThumbnailProps): ReactElement {
+export function FaxThumbnail({ fax, pageNumber = 1, width = 56 }: FaxThumbnailProps): ReactElement {
+  const source = fax && {
+    faxId: fax.id,
+    remoteNumber: fax.remoteNumber,
+    pageNumber: pageNumber === 1 ? undefined : pageNumber,
+  };
   // An outbound fax may have no pages until its status changes.
-  const { image } = useFaxImage(fax && { faxId: fax.id }, fax?.status);
-  const degrees = fax ? getPageRotation(fax, 1) : 0;
+  const { image } = useFaxImage(source, fax?.status);
+  const degrees = fax ? getPageRotation(fax, pageNumber) : 0;
   const height = Math.round(width / PAGE_ASPECT_RATIO);
   const imageSize = degrees % 180 === 0 ? { width, height } : { width: height, height: width };
 
@@ -40,6 +47,7 @@ export function FaxThumbnail({ fax, width = 56 }: FaxThumbnailProps): ReactEleme
         <Image
           source={{ uri: image.uri }}
           resizeMode="contain"
+          resizeMethod="resize"
           accessibilityIgnoresInvertColors
           style={[imageSize, { transform: [{ rotate: `${degrees}deg` }] }]}
         />

@@ -1,6 +1,6 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useEffectEvent, useReducer, useState } from 'react';
 import {
-  getImageRoute,
+  getImagePath,
   loadImage,
   useReachability,
   type ApiError,
@@ -24,26 +24,29 @@ export function getPageRotation(fax: Pick<Fax, 'pageRotations'>, pageNumber: num
 /** Loads an image through app storage. It loads again on reconnection and when `revision` changes. */
 export function useFaxImage(source: FaxImageSource | undefined, revision?: string): FaxImageState {
   const { files } = useServices();
-  const route = source && getImageRoute(source);
+  const path = source && getImagePath(source);
   const isOnline = useReachability() === 'online';
   const [attemptCount, countAttempt] = useReducer((count: number) => count + 1, 0);
-  const [result, setResult] = useState<{ route: string; image?: FaxImage; error?: ApiError }>();
+  const [result, setResult] = useState<{ path: string; image?: FaxImage; error?: ApiError }>();
+
+  // `source` is a new object on each render, and `path` is its identity.
+  const loadSource = useEffectEvent(() => source && loadImage(files, source));
 
   useEffect(() => {
     let isCurrent = true;
-    if (route !== undefined) {
-      loadImage(files, route).then(
-        image => isCurrent && setResult({ route, image }),
-        error => isCurrent && setResult({ route, error }),
+    if (path !== undefined) {
+      loadSource()?.then(
+        image => isCurrent && setResult({ path, image }),
+        error => isCurrent && setResult({ path, error }),
       );
     }
     return () => {
       isCurrent = false;
     };
-  }, [files, route, isOnline, attemptCount, revision]);
+  }, [path, isOnline, attemptCount, revision]);
 
   // A recycled row must never show the previous fax's image.
-  const currentResult = result?.route === route ? result : undefined;
+  const currentResult = result?.path === path ? result : undefined;
   return {
     image: currentResult?.image,
     error: currentResult?.error,
