@@ -7,6 +7,7 @@ export * from './hooks';
 export * from './queue/queueActions';
 export * from './queue/queueHooks';
 export type { FaxSendEntry } from './queue/writes';
+export * from './replyPromptActions';
 export { clearLocalData } from './sessionActions';
 export { discardRefusedBulkReply, type RefusedBulkReply } from './slices/bulkReplies';
 export { updateDraft } from './slices/drafts';

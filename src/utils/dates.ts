@@ -17,6 +17,11 @@ export function formatDate(date: DateInput): string {
   return format(date, 'd MMMM yyyy');
 }
 
+/** "11 January", in the IANA zone `timeZone` when given. */
+export function formatDayAndMonth(date: DateInput, timeZone?: string): string {
+  return new Date(date).toLocaleDateString('en-GB', { day: 'numeric', month: 'long', timeZone });
+}
+
 /** "Today", "Yesterday", a weekday within the last week, "4 January" or "4 January 2026". */
 export function formatDayHeader(date: DateInput, now: Date = new Date()): string {
   const ageInDays = differenceInCalendarDays(now, date);
