@@ -14,9 +14,22 @@ CREATE TABLE audit_events (
     category        text,
     detail          text NOT NULL,
     outbound_fax_id uuid,
-    bulk_batch_id   uuid
+    bulk_batch_id   uuid,
+    event_group     text NOT NULL GENERATED ALWAYS AS (CASE
+        WHEN kind IN ('replied', 'reply_failed') THEN 'replies'
+        WHEN kind IN ('marked_spam', 'unmarked_spam', 'spam_number_added', 'spam_number_removed',
+            'exclusion_added', 'exclusion_removed') THEN 'spam'
+        WHEN kind IN ('assigned', 'unassigned', 'noted', 'sender_named', 'sender_removed') THEN 'team'
+        WHEN kind IN ('send_queued', 'send_completed', 'send_failed', 'send_cancelled', 'send_retried',
+            'forwarded') THEN 'sending'
+        WHEN kind IN ('downloaded', 'exported') THEN 'downloads'
+        ELSE 'status'
+    END) STORED
 );
 CREATE INDEX audit_events_workspace ON audit_events (workspace_id, at, id);
+CREATE INDEX audit_events_group ON audit_events (workspace_id, event_group, at, id);
+CREATE INDEX audit_events_actor ON audit_events (workspace_id, actor_id, at, id) WHERE actor_id IS NOT NULL;
+CREATE INDEX audit_events_actor_group ON audit_events (workspace_id, actor_id, event_group, at, id) WHERE actor_id IS NOT NULL;
 CREATE INDEX audit_events_fax ON audit_events (fax_id, at, id);
 
 -- Also the tombstone that sync reports and that stops a second import.
@@ -36,6 +49,8 @@ CREATE TABLE deleted_fax_logs (
     version         bigint NOT NULL
 );
 CREATE INDEX deleted_fax_logs_workspace ON deleted_fax_logs (workspace_id, deleted_at, id);
+CREATE INDEX deleted_fax_logs_actor ON deleted_fax_logs (workspace_id, deleted_by, deleted_at, id);
+CREATE INDEX deleted_fax_logs_time ON deleted_fax_logs (deleted_at);
 CREATE INDEX deleted_fax_logs_version ON deleted_fax_logs (workspace_id, version);
 CREATE INDEX deleted_fax_logs_provider_fax ON deleted_fax_logs (workspace_id, provider_fax_id);
 

@@ -6,6 +6,8 @@ import (
 	"context"
 	"log/slog"
 	"net/http"
+	"path/filepath"
+	"sync"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
@@ -13,6 +15,7 @@ import (
 	"faxroom/server/internal/auth"
 	"faxroom/server/internal/bulletin"
 	"faxroom/server/internal/config"
+	"faxroom/server/internal/document"
 	"faxroom/server/internal/efax"
 	"faxroom/server/internal/encryption"
 	"faxroom/server/internal/fax"
@@ -20,17 +23,25 @@ import (
 	"faxroom/server/internal/mail"
 	"faxroom/server/internal/maintenance"
 	"faxroom/server/internal/notification"
+	"faxroom/server/internal/ocr"
+	"faxroom/server/internal/pagecache"
 	"faxroom/server/internal/push"
 	"faxroom/server/internal/subscription"
 	"faxroom/server/internal/support"
 	"faxroom/server/internal/workspace"
 )
 
+const maxPageCacheBytes = 1 << 30
+
 // Application is one server instance.
 type Application struct {
 	*api.Server
 	Handler http.Handler
 	Jobs    *job.Client
+
+	// loops are the goroutines that each instance runs for itself, unlike jobs.
+	loops     sync.WaitGroup
+	stopLoops context.CancelFunc
 }
 
 // New builds an instance on pool, whose database is migrated. It starts nothing.
@@ -44,6 +55,10 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 		return nil, err
 	}
 	jobs, err := job.NewClient(pool, logger)
+	if err != nil {
+		return nil, err
+	}
+	pageCache, err := pagecache.New(filepath.Join(settings.CacheDirectory, "pages"), maxPageCacheBytes, keyring)
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +78,9 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 	server.Workspaces.RegisterJobs()
 	server.Faxes = &fax.Service{
 		Logger: logger, Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, Workspaces: server.Workspaces,
-		PollInterval: settings.PollInterval,
+		Versions:  fax.NewVersionListener(pool.Config().ConnConfig, logger),
+		Documents: document.NewProcessor(document.Config{CompilationCacheDirectory: filepath.Join(settings.CacheDirectory, "pdfium")}),
+		PageCache: pageCache, PollInterval: settings.PollInterval, Recognizer: findRecognizer(settings, logger),
 	}
 	server.Faxes.RegisterJobs()
 	server.Bulletins = &bulletin.Service{Pool: pool}
@@ -81,13 +98,31 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 	return &Application{Server: server, Handler: api.NewHandler(server), Jobs: jobs}, nil
 }
 
+// findRecognizer returns nil if text recognition is off or Tesseract is not installed.
+func findRecognizer(settings config.Config, logger *slog.Logger) *ocr.Recognizer {
+	if settings.IsTextRecognitionOff {
+		return nil
+	}
+	recognizer, err := ocr.NewRecognizer()
+	if err != nil {
+		logger.Warn("search will not cover the words on fax pages", "error", err)
+	}
+	return recognizer
+}
+
 // Start begins the background work, which continues until Stop.
 func (a *Application) Start(ctx context.Context) error {
+	var loopCtx context.Context
+	loopCtx, a.stopLoops = context.WithCancel(context.WithoutCancel(ctx))
+	a.loops.Go(func() { a.Faxes.Versions.Run(loopCtx) })
+	a.loops.Go(func() { a.Faxes.RunPageCacheCleaner(loopCtx) })
 	return a.Jobs.Start(context.WithoutCancel(ctx))
 }
 
-// Stop lets running jobs finish until ctx ends, then cancels the rest.
+// Stop answers held syncs, lets running jobs finish until ctx ends, then cancels the rest.
 func (a *Application) Stop(ctx context.Context) error {
+	a.stopLoops()
+	a.loops.Wait()
 	if a.Jobs.Stop(ctx) == nil {
 		return nil
 	}

@@ -25,6 +25,8 @@ type Config struct {
 	Mail           mail.Config
 	// CacheDirectory holds rendered pages and the compiled PDF renderer. It is safe to delete.
 	CacheDirectory string
+	// IsTextRecognitionOff leaves Tesseract unused even if it is installed.
+	IsTextRecognitionOff bool
 	// SignInClientLimit is how many sign-in e-mails one client address may request in 15 minutes.
 	// Zero selects auth.DefaultClientLimit.
 	SignInClientLimit    int

@@ -8,9 +8,12 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"faxroom/server/internal/document"
 	"faxroom/server/internal/efax"
 	"faxroom/server/internal/encryption"
 	"faxroom/server/internal/job"
+	"faxroom/server/internal/ocr"
+	"faxroom/server/internal/pagecache"
 	"faxroom/server/internal/workspace"
 )
 
@@ -22,10 +25,26 @@ type Service struct {
 	Keyring      *encryption.Keyring
 	Provider     *efax.Client
 	Workspaces   *workspace.Service
+	Versions     *VersionListener
+	Documents    *document.Processor
+	PageCache    *pagecache.Cache
 	PollInterval time.Duration
+	// Recognizer is nil when text recognition is unavailable.
+	Recognizer *ocr.Recognizer
 }
 
 // RegisterJobs adds the package's workers and schedules to s.Jobs.
 func (s *Service) RegisterJobs() {
+	s.registerInboundJobs()
 	s.registerOutboundJobs()
+}
+
+func (s *Service) registerInboundJobs() {
+	job.Register(s.Jobs, pollLeaseDuration, s.schedulePolls)
+	job.Register(s.Jobs, pollLeaseDuration, s.pollProvider)
+	job.Register(s.Jobs, time.Minute, s.importFaxes)
+	job.Register(s.Jobs, 2*efax.TransferTimeout+time.Minute, s.fetchDocuments)
+	job.Register(s.Jobs, 10*time.Minute, s.recognizeText)
+	job.Register(s.Jobs, time.Minute, s.deleteProviderFax)
+	s.Jobs.Schedule(s.PollInterval, job.SchedulePolls{})
 }

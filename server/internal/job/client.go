@@ -16,14 +16,20 @@ import (
 
 // Slow work has its own queue, so that it cannot delay a fax's arrival or departure.
 const (
-	QueuePoll = "poll"
-	QueueSend = "send"
+	QueuePoll        = "poll"
+	QueueSend        = "send"
+	QueueImport      = "import"
+	QueueDocument    = "document"
+	QueueRecognition = "recognition"
 )
 
 var queueConfigs = map[string]river.QueueConfig{
 	river.QueueDefault: {MaxWorkers: 20},
 	QueuePoll:          {MaxWorkers: 200},
 	QueueSend:          {MaxWorkers: 50},
+	QueueImport:        {MaxWorkers: 10},
+	QueueDocument:      {MaxWorkers: 30},
+	QueueRecognition:   {MaxWorkers: 2},
 }
 
 // A job that is still running after this long and past its own timeout belongs to a dead instance.

@@ -52,6 +52,7 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 	httpServer := httptest.NewUnstartedServer(nil)
 	settings := standIns.BuildConfig("http://" + httpServer.Listener.Addr().String())
 	settings.PollInterval = time.Second
+	settings.IsTextRecognitionOff = true
 	if options.Configure != nil {
 		options.Configure(&settings)
 	}

@@ -1,0 +1,60 @@
+package api
+
+import (
+	"context"
+	"log/slog"
+	"net/http"
+
+	"faxroom/server/internal/audit"
+	"faxroom/server/internal/fax"
+	"faxroom/server/internal/openapi"
+)
+
+func (s *Server) ListActivity(ctx context.Context, request openapi.ListActivityRequestObject) (openapi.ListActivityResponseObject, error) {
+	params := request.Params
+	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, Group: params.Group, ActorID: params.ActorID, From: params.From, To: params.To}
+	list, err := audit.ListEvents(ctx, s.Pool, filter, params.Cursor)
+	return openapi.ListActivity200JSONResponse(list), err
+}
+
+func (s *Server) ListDeletedFaxes(ctx context.Context, request openapi.ListDeletedFaxesRequestObject) (openapi.ListDeletedFaxesResponseObject, error) {
+	params := request.Params
+	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, ActorID: params.ActorID, From: params.From, To: params.To}
+	list, err := audit.ListDeletedFaxes(ctx, s.Pool, filter, params.Cursor)
+	return openapi.ListDeletedFaxes200JSONResponse(list), err
+}
+
+func (s *Server) ExportActivity(ctx context.Context, request openapi.ExportActivityRequestObject) (openapi.ExportActivityResponseObject, error) {
+	params := request.Params
+	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, Group: params.Group, ActorID: params.ActorID, From: params.From, To: params.To}
+	export, err := s.Faxes.ExportActivity(ctx, getActor(ctx), filter)
+	return csvResponse{export: export, logger: s.Logger}, err
+}
+
+func (s *Server) ExportDeletedFaxes(ctx context.Context, request openapi.ExportDeletedFaxesRequestObject) (openapi.ExportDeletedFaxesResponseObject, error) {
+	params := request.Params
+	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, ActorID: params.ActorID, From: params.From, To: params.To}
+	export, err := s.Faxes.ExportDeletedLog(ctx, getActor(ctx), filter)
+	return csvResponse{export: export, logger: s.Logger}, err
+}
+
+// csvResponse replaces the generated responses, which end a failed stream as if it were complete.
+type csvResponse struct {
+	export fax.Export
+	logger *slog.Logger
+}
+
+func (r csvResponse) VisitExportActivityResponse(w http.ResponseWriter) error {
+	w.Header().Set("Content-Type", "text/csv; charset=utf-8")
+	w.Header().Set("Content-Disposition", formatAttachmentHeader(r.export.FileName))
+	if err := r.export.WriteCSV(w); err != nil {
+		r.logger.Warn("export aborted", "error", err)
+		// This closes the connection without the final chunk, so the client's download fails.
+		panic(http.ErrAbortHandler)
+	}
+	return nil
+}
+
+func (r csvResponse) VisitExportDeletedFaxesResponse(w http.ResponseWriter) error {
+	return r.VisitExportActivityResponse(w)
+}

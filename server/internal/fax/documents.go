@@ -1,0 +1,60 @@
+package fax
+
+import (
+	"context"
+	"errors"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"faxroom/server/internal/apperror"
+	"faxroom/server/internal/database"
+	"faxroom/server/internal/document"
+	"faxroom/server/internal/openapi"
+)
+
+var errDocumentUnavailable = apperror.New(apperror.CodeUnreadableDocument, "Your fax provider no longer has the pages of this fax.")
+
+// storeDocument encrypts content and stores it as the fax's document in format, replacing any other.
+func (s *Service) storeDocument(ctx context.Context, querier database.Querier, faxID uuid.UUID, format document.Format, content []byte) error {
+	_, err := querier.Exec(ctx, `
+		INSERT INTO fax_documents (fax_id, format, content_cipher) VALUES ($1, $2, $3)
+		ON CONFLICT (fax_id, format) DO UPDATE SET content_cipher = excluded.content_cipher`,
+		faxID, format, s.Keyring.Encrypt(content))
+	return err
+}
+
+// loadDocument returns the bytes that the pages of fax render from. It may call the provider or
+// render a cover sheet, so it must not run in a Change.
+func (s *Service) loadDocument(ctx context.Context, fax openapi.Fax) ([]byte, error) {
+	return s.loadDocumentPreferring(ctx, fax, document.FormatTIFF)
+}
+
+// loadDocumentPreferring returns the document in format, unless the other one has more readable pages.
+func (s *Service) loadDocumentPreferring(ctx context.Context, fax openapi.Fax, format document.Format) ([]byte, error) {
+	if err := s.ensureDocument(ctx, fax, format); err != nil {
+		return nil, err
+	}
+	contentCipher, err := database.QueryValue[[]byte](ctx, s.Pool, `
+		SELECT content_cipher FROM fax_documents WHERE fax_id = $1 ORDER BY page_count DESC, format = $2 DESC LIMIT 1`,
+		fax.ID, format)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, errFaxNotFound
+	}
+	if err != nil {
+		return nil, err
+	}
+	return s.Keyring.Decrypt(contentCipher)
+}
+
+func (s *Service) ensureDocument(ctx context.Context, fax openapi.Fax, format document.Format) error {
+	if fax.Direction == openapi.FaxDirectionOut {
+		return nil
+	}
+	return s.ensureInboundDocument(ctx, fax, format)
+}
+
+// isContentError reports whether a document itself caused err, so that a retry would fail too.
+func isContentError(err error) bool {
+	return apperror.HasCode(err, apperror.CodeUnreadableDocument) || apperror.HasCode(err, apperror.CodeTooLarge)
+}
