@@ -19,7 +19,15 @@ import (
 	"faxroom/server/internal/document/documenttest"
 )
 
-const letterMediaBox = "0 0 612 792"
+const (
+	letterMediaBox = "0 0 612 792"
+
+	imageWidthTag      = 256
+	imageLengthTag     = 257
+	compressionTag     = 259
+	compressionJPEG    = 7
+	compressionDeflate = 8
+)
 
 var tinyPage = bitmap.New(image.Pt(8, 8))
 
@@ -40,8 +48,10 @@ func buildSlowPDF() []byte {
 func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 	t.Parallel()
 	hugeTIFF := buildTIFF(tinyPage)
-	setTIFFTag(t, hugeTIFF, 256, 0xFFFFFFFF)
-	setTIFFTag(t, hugeTIFF, 257, 0xFFFFFFFF)
+	setTIFFTag(t, hugeTIFF, imageWidthTag, 0xFFFFFFFF)
+	setTIFFTag(t, hugeTIFF, imageLengthTag, 0xFFFFFFFF)
+	deflateTIFF := buildTIFF(bitmap.New(image.Pt(9000, 9000)))
+	setTIFFTag(t, deflateTIFF, compressionTag, compressionDeflate)
 	loopingTIFF := buildTIFF(tinyPage, tinyPage)
 	copy(loopingTIFF[len(loopingTIFF)-4:], loopingTIFF[4:8])
 
@@ -51,6 +61,7 @@ func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 		expectedMessage string
 	}{
 		"huge.tif":        {hugeTIFF, apperror.CodeTooLarge, "is too large"},
+		"one_strip.tif":   {deflateTIFF, apperror.CodeTooLarge, "is too large"},
 		"huge.png":        {buildPNGHeader(10_001, 10_000, 1, 0), apperror.CodeTooLarge, "is too large"},
 		"deep_colour.png": {buildPNGHeader(10_000, 10_000, 16, 6), apperror.CodeTooLarge, "is too large"},
 		"loop.tif":        {loopingTIFF, apperror.CodeUnreadableDocument, "is damaged"},
@@ -110,7 +121,6 @@ func TestPDFThatExhaustsMemoryIsRefused(t *testing.T) {
 
 func TestUnsupportedTIFFCompressionIsNotCalledDamage(t *testing.T) {
 	t.Parallel()
-	const compressionTag, compressionJPEG = 259, 7
 	data := buildTIFF(tinyPage)
 	setTIFFTag(t, data, compressionTag, compressionJPEG)
 

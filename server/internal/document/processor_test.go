@@ -65,7 +65,6 @@ func TestTruncatedPageShowsWhatArrivedAndIsWhiteBelow(t *testing.T) {
 func TestUnreadablePageLeavesTheOtherPagesReadable(t *testing.T) {
 	t.Parallel()
 	data := documenttest.ReadFile(t, "inbound/three_pages.tif")
-	const imageWidthTag = 256
 	setTIFFTag(t, data, imageWidthTag, 0)
 
 	_, err := processor.RenderPage(t.Context(), data, 1)

@@ -34,11 +34,7 @@ func (s tiffSource) decodePage(ctx context.Context, pageIndex int, selectSize si
 	if err := checkPageSize(squarePixelSize); err != nil {
 		return decodedPage{}, err
 	}
-	bitsPerPixel := 4 // The packed page, and its scaled, oriented and encoded copies.
-	if !page.IsFaxCoded() {
-		bitsPerPixel = 16 + page.BitsPerPixel()*7/3 // The strips, the image with alpha added, and a grey copy.
-	}
-	release, err := s.processor.reserveMemory(ctx, page.StoredSize(), bitsPerPixel)
+	release, err := s.processor.reserveMemory(ctx, page.StoredSize(), page.EstimateDecodeBitsPerPixel())
 	if err != nil {
 		return decodedPage{}, err
 	}

@@ -86,7 +86,8 @@ func (d *decoder) decodeGroup3Row(hasTagBit bool) bool {
 }
 
 func (d *decoder) decodeOneDimensionalRow() bool {
-	for x, isValid := 0, true; x < d.width; {
+	for x := 0; x < d.width; {
+		var isValid bool
 		if x, isValid = d.decodeRun(x); !isValid {
 			return false
 		}
@@ -96,7 +97,7 @@ func (d *decoder) decodeOneDimensionalRow() bool {
 
 func (d *decoder) decodeTwoDimensionalRow() bool {
 	referenceIndex := 0
-	for a0, isValid := -1, true; a0 < d.width; {
+	for a0 := -1; a0 < d.width; {
 		referenceIndex = d.referenceRow.findNext(referenceIndex, a0, len(d.row)&1)
 		if offset, isVertical := d.readVerticalOffset(); isVertical {
 			a1 := d.referenceRow.get(referenceIndex, d.width) + offset
@@ -107,6 +108,7 @@ func (d *decoder) decodeTwoDimensionalRow() bool {
 		} else if d.skipCode(horizontalCode) {
 			a0 = max(a0, 0)
 			for range 2 {
+				var isValid bool
 				if a0, isValid = d.decodeRun(a0); !isValid {
 					return false
 				}

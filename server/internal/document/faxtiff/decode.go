@@ -20,6 +20,7 @@ const (
 
 	photometricMinIsWhite  = 0
 	photometricMinIsBlack  = 1
+	photometricRGB         = 2
 	fillOrderLSBFirst      = 2
 	t4OptionTwoDimensional = 1
 

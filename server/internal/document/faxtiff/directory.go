@@ -26,6 +26,7 @@ const (
 	tagYResolution     = 283
 	tagT4Options       = 292
 	tagResolutionUnit  = 296
+	tagTileWidth       = 322
 
 	typeByte     = 1
 	typeShort    = 3

@@ -96,6 +96,7 @@ func FuzzParse(f *testing.F) {
 		for _, page := range file.Pages {
 			page.IsTruncated()
 			page.SquarePixelSize()
+			require.Positive(t, page.EstimateDecodeBitsPerPixel())
 			size := page.StoredSize()
 			if min(size.X, size.Y) < 1 || max(size.X, size.Y) > 2200 {
 				continue

@@ -42,9 +42,23 @@ func (p Page) Orientation() bitmap.Orientation {
 	return bitmap.Orientation(p.getValue(tagOrientation, int(bitmap.OrientationNormal)))
 }
 
-// BitsPerPixel returns the stored size of one pixel.
-func (p Page) BitsPerPixel() int {
-	return min(p.getValue(tagBitsPerSample, 1), 64) * min(p.getValue(tagSamplesPerPixel, 1), 64)
+// EstimateDecodeBitsPerPixel returns the most memory that decoding the page can take, whatever its
+// compressed data expands to.
+func (p Page) EstimateDecodeBitsPerPixel() int {
+	if p.IsFaxCoded() {
+		return 4 // The packed page, and its scaled, oriented and encoded copies.
+	}
+	imageBits := max(min(p.getValue(tagBitsPerSample, 1), 16), 8)
+	if p.getValue(tagSamplesPerPixel, 1) > 1 || p.getValue(tagPhotometric, 0) == photometricRGB {
+		imageBits *= 4
+	}
+	// x/image/tiff expands one strip or tile at a time, to at most 64 bits a pixel, in a buffer that doubles.
+	blockBits, height := 2*64, p.StoredSize().Y
+	if rowsPerStrip := p.getValue(tagRowsPerStrip, 0); rowsPerStrip > 0 && rowsPerStrip < height && p.getValue(tagTileWidth, 0) == 0 {
+		blockBits = blockBits*rowsPerStrip/height + 1
+	}
+	const grayCopyBits = 8
+	return imageBits + blockBits + grayCopyBits
 }
 
 // IsTruncated reports whether the page's pixel data extends past the end of the file.
