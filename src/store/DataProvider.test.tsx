@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
 import { memo, Profiler } from 'react';
-import { createId } from '../../dev/dataTesting/fixtures';
-import { TestDevice } from '../../dev/dataTesting/TestDevice';
+import { createId } from '../../dev/testing/sampleResponses';
+import { TestDevice } from '../../dev/testing/dataLayer/TestDevice';
 import * as store from '.';
 import { useSendSupportMessage } from '../api';
 import { ConnectionBanner } from '../components/ConnectionBanner';
@@ -172,7 +172,7 @@ test('an open fax that a teammate deletes is reported as deleted', async () => {
   expect(result.current).toMatchObject({ fax: undefined, isDeleted: true });
 });
 
-test.each(['(415) 555-01', 'cafe har'])('offline, "%s" finds a cached fax', async query => {
+test.each(['(415) 555-019', 'cafe har'])('offline, "%s" finds a cached fax', async query => {
   const fax = server.addFax({ remoteNumber: '+14155550199', stationId: 'Harbor Café' });
   const { result, rerender } = await renderDataHook(props => store.useFaxList('all', props), {});
   await runAction(() => device.setOnline(false));

@@ -1,4 +1,4 @@
-import { TestDevice } from '../../dev/dataTesting/TestDevice';
+import { TestDevice } from '../../dev/testing/dataLayer/TestDevice';
 import { addNote, openDraft, prepareSupportRequest, setAppearance } from '.';
 import { loadImage } from '../api/files';
 import { ensureFirstPage } from '../api/sync/faxLoader';

@@ -1,6 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
-import { createFax } from '../../../dev/dataTesting/fixtures';
-import { TestDevice } from '../../../dev/dataTesting/TestDevice';
+import { createIndexedFax } from '../../../dev/testing/dataLayer/fixtures';
+import { TestDevice } from '../../../dev/testing/dataLayer/TestDevice';
 import { CACHE_STORAGE_KEY } from '../cachePersistence';
 import { loadImage } from '../files';
 import { EMPTY_FAX_CACHE, mergeFaxes, PERSISTED_ROWS_PER_LIST, removeFaxes } from './faxCache';
@@ -10,20 +10,20 @@ import { getSyncStatus } from './syncStatus';
 
 describe('merging', () => {
   test('an older version does not replace a newer one', () => {
-    const cache = mergeFaxes(EMPTY_FAX_CACHE, [createFax(1, { version: 5 })]);
-    expect(mergeFaxes(cache, [createFax(1, { version: 4 })])).toBe(cache);
+    const cache = mergeFaxes(EMPTY_FAX_CACHE, [createIndexedFax(1, { version: 5 })]);
+    expect(mergeFaxes(cache, [createIndexedFax(1, { version: 4 })])).toBe(cache);
   });
 
   test('a late response does not restore a deleted fax', () => {
-    const cache = removeFaxes(EMPTY_FAX_CACHE, [createFax(1).id]);
-    expect(mergeFaxes(cache, [createFax(1)]).faxes).toEqual([]);
+    const cache = removeFaxes(EMPTY_FAX_CACHE, [createIndexedFax(1).id]);
+    expect(mergeFaxes(cache, [createIndexedFax(1)]).faxes).toEqual([]);
   });
 
   test('rows are ordered by microsecond, then by ID', () => {
     const expected = [
-      createFax(1, { receivedAt: '2027-01-01T00:00:00.00025Z' }),
-      createFax(3, { receivedAt: '2027-01-01T00:00:00Z' }),
-      createFax(2, { receivedAt: '2027-01-01T01:00:00+01:00' }),
+      createIndexedFax(1, { receivedAt: '2027-01-01T00:00:00.00025Z' }),
+      createIndexedFax(3, { receivedAt: '2027-01-01T00:00:00Z' }),
+      createIndexedFax(2, { receivedAt: '2027-01-01T01:00:00+01:00' }),
     ];
     expect(mergeFaxes(EMPTY_FAX_CACHE, [...expected].reverse()).faxes).toEqual(expected);
   });

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { TestDevice } from '../../../dev/dataTesting/TestDevice';
+import { TestDevice } from '../../../dev/testing/dataLayer/TestDevice';
 import { addNote, openDraft, sendDraft, updateFax } from '..';
 
 const FAX_COUNT = 3;

@@ -1,5 +1,6 @@
-import { createId, createProfile, MEMBER_ID, TEAMMATE_ID } from '../../../dev/dataTesting/fixtures';
-import { TestDevice } from '../../../dev/dataTesting/TestDevice';
+import { createProfile, MEMBER_ID, TEAMMATE_ID } from '../../../dev/testing/dataLayer/fixtures';
+import { createId } from '../../../dev/testing/sampleResponses';
+import { TestDevice } from '../../../dev/testing/dataLayer/TestDevice';
 import {
   addAttachments,
   addNote,

@@ -1,13 +1,7 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
-import type { ErrorCode, Fax, FaxList, Sender } from '../../src/api';
-import {
-  createFax,
-  createId,
-  createOutboundFields,
-  createProfile,
-  MEMBER_ID,
-  SETTINGS,
-} from './fixtures';
+import type { ErrorCode, Fax, FaxList, Sender } from '../../../src/api';
+import { createId, SETTINGS } from '../sampleResponses';
+import { createIndexedFax, createOutboundFields, createProfile, MEMBER_ID } from './fixtures';
 
 export interface StandInRequest {
   /** Such as "PATCH /faxes/{id}". */
@@ -76,7 +70,7 @@ export class StandInServer {
   private faxCount = 0;
 
   addFax(fields: Partial<Fax> = {}): Fax {
-    const fax = createFax(++this.faxCount, { ...fields, version: this.incrementVersion() });
+    const fax = createIndexedFax(++this.faxCount, { ...fields, version: this.incrementVersion() });
     this.faxes.set(fax.id, fax);
     return fax;
   }

@@ -1,12 +1,12 @@
-import type { Fax, FaxFilter } from '../../src/api';
-import type { KeyValueStorage } from '../../src/api/cachePersistence';
-import { client } from '../../src/api/generated/client.gen';
-import { selectRange } from '../../src/api/sync/faxCache';
-import { matchesFilter } from '../../src/api/sync/faxFilters';
-import { getFaxCache } from '../../src/api/sync/faxLoader';
-import { startDataLayer, type DataLayer } from '../../src/store/dataLayer';
-import type { AppDispatch, RootState } from '../../src/store/store';
-import { createFakeServices, createMemoryHost, getSecureStorageKey } from '../fakes';
+import type { Fax, FaxFilter } from '../../../src/api';
+import type { KeyValueStorage } from '../../../src/api/cachePersistence';
+import { client } from '../../../src/api/generated/client.gen';
+import { selectRange } from '../../../src/api/sync/faxCache';
+import { matchesFilter } from '../../../src/api/sync/faxFilters';
+import { getFaxCache } from '../../../src/api/sync/faxLoader';
+import { startDataLayer, type DataLayer } from '../../../src/store/dataLayer';
+import type { AppDispatch, RootState } from '../../../src/store/store';
+import { createFakeServices, createMemoryHost, getSecureStorageKey } from '../../fakes';
 import { StandInServer } from './StandInServer';
 
 /** A signed-in phone that runs the data layer against a stand-in server, without any UI. */
