@@ -1,5 +1,4 @@
-import type { QueryClient } from '@tanstack/react-query';
-import { toApiError, type AssigneeUpdate, type Fax } from '../../api';
+import type { Fax } from '../../api';
 import { callApi } from '../../api/client';
 import * as sdk from '../../api/generated';
 import { createUploadOptions } from '../../api/outboundForm';
@@ -27,25 +26,6 @@ export async function findSentFax({ id, createdAt }: QueueEntry): Promise<Fax | 
     cursor = nextCursor ?? undefined;
   } while (cursor);
   return undefined;
-}
-
-async function assignFax(
-  queryClient: QueryClient,
-  id: string,
-  body: AssigneeUpdate,
-): Promise<void> {
-  try {
-    await requestFax(queryClient, () => sdk.assignFax({ path: { id }, body }));
-  } catch (error) {
-    // After a lost response, the conflicting assignee is the one that this write set.
-    const isApplied =
-      toApiError(error).code === 'already_assigned' &&
-      (await requestFax(queryClient, () => sdk.getFax({ path: { id } }))).assigneeId ===
-        body.assigneeId;
-    if (!isApplied) {
-      throw error;
-    }
-  }
 }
 
 /** Sends one attempt. Resolves with the batch ID of a bulk reply, and rejects with an `ApiError`. */
@@ -82,7 +62,7 @@ export async function performWrite(
       await requestFax(queryClient, () => sdk.updateFax({ path, body: write.body }));
       break;
     case 'assignment':
-      await assignFax(queryClient, write.faxId, write.body);
+      await requestFax(queryClient, () => sdk.assignFax({ path, body: write.body }));
       break;
     case 'rotation':
       await requestFax(queryClient, () =>
