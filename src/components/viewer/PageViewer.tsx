@@ -13,7 +13,7 @@ import { usePageImage } from './usePageImage';
 
 interface PageViewerProps {
   /** Whose pages to show: a fax, or the preview of an outbound one. */
-  source: { faxId: string } | { previewId: string };
+  source: { faxId: string; remoteNumber: string } | { previewId: string };
   pageCount: number;
   /** From 1. */
   pageNumber: number;
