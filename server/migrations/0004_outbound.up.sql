@@ -18,10 +18,11 @@ CREATE TABLE outbound_faxes (
     recipient_name         text NOT NULL,
     recipient_organisation text NOT NULL,
     cover_text             text,
-    cover_page_count       integer NOT NULL,
     attachment_names       text[] NOT NULL,
     error                  text,
-    -- Reported by the provider on completion.
+    -- Recorded on completion, for the delivery confirmation.
+    from_name              text,
+    from_number            text,
     completed_at           timestamptz,
     duration_seconds       integer
 );
@@ -43,6 +44,7 @@ CREATE TABLE send_attempts (
     is_cancel_requested boolean NOT NULL DEFAULT false,
     created_at          timestamptz NOT NULL DEFAULT clock_timestamp(),
     submitted_at        timestamptz,
+    document_sha256     bytea,
     UNIQUE (fax_id, attempt_number),
     UNIQUE (workspace_id, idempotency_key)
 );

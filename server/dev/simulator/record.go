@@ -54,6 +54,9 @@ func (s *Simulator) buildRecord(record *fax, referenceKey string) object {
 	}
 	fields["originating_fax_number"] = ownNumber
 	fields["destination_fax_number"] = formatRecordNumber(record.RemoteNumber)
+	if record.getStatus(now) == statusComplete {
+		fields["destination_fax_csid"] = record.RemoteNumber
+	}
 	fields["transmission_data"] = s.buildTransmissionData(record, now)
 	fields[referenceKey] = object{"client_reference_id": record.Reference}
 	return fields

@@ -22,8 +22,6 @@ import (
 
 // Server implements the operations of openapi.yaml.
 type Server struct {
-	openapi.StrictServerInterface
-
 	// TrustedProxies lists the peers whose X-Forwarded-For header is believed.
 	TrustedProxies []netip.Prefix
 	// BillingWebhookSecret is empty while store billing is not wired.

@@ -22,6 +22,9 @@ type Fax struct {
 	DestinationNumber string
 	// StationID is the name that the sending machine gave itself.
 	StationID string
+	// DestinationStationID is the name that the receiving machine gave itself.
+	DestinationStationID string
+	DurationSeconds      int
 	// IsStored is false when the provider no longer has the image, as after a deletion.
 	IsStored bool
 	// Reference is the SendRequest.Reference of a sent fax.
@@ -39,6 +42,8 @@ type faxRecord struct {
 	OriginatingNumber  scalar `json:"originating_fax_number"`
 	DestinationNumber  scalar `json:"destination_fax_number"`
 	OriginatingTSID    scalar `json:"originating_fax_tsid"`
+	DestinationCSID    scalar `json:"destination_fax_csid"`
+	Duration           scalar `json:"duration"`
 	TransmissionData   struct {
 		Status    scalar `json:"transmission_status"`
 		ErrorCode scalar `json:"error_code"`
@@ -66,16 +71,18 @@ func decodeFax(data []byte) (Fax, bool) {
 	}
 	status := parseStatus(string(record.TransmissionData.Status))
 	return Fax{
-		ID:                string(record.FaxID),
-		PageCount:         record.Pages.toCount(),
-		CompletedAt:       record.CompletedTimestamp.toTime(),
-		CallerID:          string(record.OriginatingNumber),
-		DestinationNumber: string(record.DestinationNumber),
-		StationID:         string(record.OriginatingTSID),
-		IsStored:          record.FaxStatus != "NOT_STORED",
-		Reference:         string(reference),
-		Status:            status,
-		FailureMessage:    describeFailure(status, string(record.TransmissionData.ErrorCode)),
+		ID:                   string(record.FaxID),
+		PageCount:            record.Pages.toCount(),
+		CompletedAt:          record.CompletedTimestamp.toTime(),
+		CallerID:             string(record.OriginatingNumber),
+		DestinationNumber:    string(record.DestinationNumber),
+		StationID:            string(record.OriginatingTSID),
+		DestinationStationID: string(record.DestinationCSID),
+		DurationSeconds:      record.Duration.toCount(),
+		IsStored:             record.FaxStatus != "NOT_STORED",
+		Reference:            string(reference),
+		Status:               status,
+		FailureMessage:       describeFailure(status, string(record.TransmissionData.ErrorCode)),
 	}, record.FaxID != ""
 }
 

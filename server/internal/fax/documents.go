@@ -49,7 +49,7 @@ func (s *Service) loadDocumentPreferring(ctx context.Context, fax openapi.Fax, f
 
 func (s *Service) ensureDocument(ctx context.Context, fax openapi.Fax, format document.Format) error {
 	if fax.Direction == openapi.FaxDirectionOut {
-		return nil
+		return s.ensureOutboundDocument(ctx, fax)
 	}
 	return s.ensureInboundDocument(ctx, fax, format)
 }

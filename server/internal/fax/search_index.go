@@ -3,11 +3,13 @@ package fax
 import (
 	"context"
 
+	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"faxroom/server/internal/job"
 	"faxroom/server/internal/openapi"
 	"faxroom/server/internal/search"
+	"faxroom/server/internal/workspace"
 )
 
 // indexFaxes rebuilds the search entry of each fax from its details, notes and page texts.
@@ -40,15 +42,19 @@ func buildDetailTerms(fax openapi.Fax) []string {
 }
 
 // indexOutboundFax makes a sent fax searchable by its recipient now, and by its pages once they are
-// recognised. Call it in the transaction that queues the fax or changes its number.
-func (s *Service) indexOutboundFax(ctx context.Context, tx pgx.Tx, fax openapi.Fax) error {
+// recognised. It runs when the fax gets its document or a new number.
+func (s *Service) indexOutboundFax(ctx context.Context, change workspace.Change, faxID uuid.UUID) error {
+	fax, err := getFax(ctx, change, change.WorkspaceID, faxID)
+	if err != nil {
+		return err
+	}
 	// A new number means a new cover sheet.
-	if _, err := tx.Exec(ctx, `DELETE FROM page_texts WHERE fax_id = $1 AND page_number = 1`, fax.ID); err != nil {
+	if _, err := change.Exec(ctx, `DELETE FROM page_texts WHERE fax_id = $1 AND page_number = 1`, fax.ID); err != nil {
 		return err
 	}
-	if err := indexFaxes(ctx, tx, fax); err != nil || s.Recognizer == nil {
+	if err := indexFaxes(ctx, change, fax); err != nil || s.Recognizer == nil {
 		return err
 	}
-	_, err := s.Jobs.InsertTx(ctx, tx, job.RecognizeText{WorkspaceID: fax.WorkspaceID, FaxID: fax.ID}, nil)
+	_, err = s.Jobs.InsertTx(ctx, change, job.RecognizeText{WorkspaceID: fax.WorkspaceID, FaxID: fax.ID}, nil)
 	return err
 }

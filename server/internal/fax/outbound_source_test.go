@@ -1,0 +1,105 @@
+package fax_test
+
+import (
+	"bytes"
+	"image"
+	"image/png"
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/require"
+
+	"faxroom/server/dev/simulator"
+	"faxroom/server/internal/api/apitest"
+	"faxroom/server/internal/document/documenttest"
+	"faxroom/server/internal/openapi"
+)
+
+var signature = openapi.Mark{
+	Kind: openapi.MarkKindSignature, X: 0.55, Y: 0.7, Width: 0.3, Height: 0.1, Strokes: [][]float64{{0, 0, 1, 1}, {0, 1, 1, 0}},
+}
+
+func (team sendingTeam) buildSourceFields(source openapi.Fax, pages ...openapi.SourcePage) apitest.Fields {
+	return apitest.Fields{"toNumber": otherRecipientNumber, "sourceFaxId": source.ID.String(), "sourcePages": team.encodeJSON(pages)}
+}
+
+func (team sendingTeam) transmitSourcePage(source openapi.Fax, page openapi.SourcePage) *image.Gray {
+	transmitted := team.waitForTransmittedPDF(team.send(team.buildSourceFields(source, page)).ID)
+	decoded, err := png.Decode(bytes.NewReader(team.renderPage(transmitted, 1)))
+	require.NoError(team.t, err)
+	return decoded.(*image.Gray)
+}
+
+// measureDifference returns the left, top, right and bottom of the differing pixels, as fractions.
+func measureDifference(first, second *image.Gray) []float64 {
+	var bounds image.Rectangle
+	for index := range first.Pix {
+		if x, y := index%first.Stride, index/first.Stride; first.Pix[index] != second.Pix[index] {
+			bounds = bounds.Union(image.Rect(x, y, x+1, y+1))
+		}
+	}
+	width, height := float64(first.Rect.Dx()), float64(first.Rect.Dy())
+	return []float64{float64(bounds.Min.X) / width, float64(bounds.Min.Y) / height, float64(bounds.Max.X) / width, float64(bounds.Max.Y) / height}
+}
+
+func TestTransmittedMarkIsWithinOnePercentOfItsPosition(t *testing.T) {
+	t.Parallel()
+	for name, testCase := range map[string]struct {
+		file     string
+		rotation int
+	}{
+		"fine":     {"inbound/g4_fine.tif", 0},
+		"standard": {"inbound/g4_standard.tif", 0},
+		"rotated":  {"inbound/g4_standard.tif", 90},
+	} {
+		t.Run(name, func(t *testing.T) {
+			team := startSendingTeam(t)
+			source := team.Receive(simulator.InboundFax{Document: documenttest.ReadFile(t, testCase.file), CallerID: recipientNumber})
+
+			signed := team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Rotation: testCase.rotation, Marks: []openapi.Mark{signature}})
+
+			unsigned := team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Rotation: testCase.rotation})
+			require.InDeltaSlice(t, []float64{0.55, 0.7, 0.85, 0.8}, measureDifference(signed, unsigned), 0.01)
+		})
+	}
+}
+
+func TestSigningLeavesTheOriginalUnchanged(t *testing.T) {
+	team := startSendingTeam(t)
+	source := team.ReceiveFax(recipientNumber)
+
+	team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Marks: []openapi.Mark{signature}})
+
+	expected := team.renderPage(documenttest.ReadFile(t, "inbound/g4_fine.tif"), 1)
+	require.Equal(t, expected, team.Owner.Get("/faxes/"+source.ID.String()+"/pages/1").RequireSuccess().Body)
+}
+
+func TestForwardIsAuditedAndIsNotAReply(t *testing.T) {
+	team := startSendingTeam(t)
+	source := team.ReceiveFax(recipientNumber)
+
+	team.send(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
+
+	actual := team.listTimeline(source.ID)[0]
+	require.Equal(t, openapi.AuditEventKindForwarded, actual.Kind)
+	require.Equal(t, otherRecipientNumber, actual.Detail)
+	require.Equal(t, openapi.FaxStatusNew, team.GetFax(source.ID).Status)
+}
+
+func TestUnknownSourcePageIsRefused(t *testing.T) {
+	team := startSendingTeam(t)
+
+	actual := team.post(team.buildSourceFields(team.ReceiveFax(recipientNumber), openapi.SourcePage{PageNumber: 2}))
+
+	require.Contains(t, actual.RequireError(http.StatusUnprocessableEntity).Message, "no page 2")
+}
+
+func TestDeletedSourceFaxIsRefused(t *testing.T) {
+	team := startSendingTeam(t)
+	source := team.ReceiveFax(recipientNumber)
+	team.Member.Delete("/faxes/" + source.ID.String()).RequireSuccess()
+
+	actual := team.post(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
+
+	require.Contains(t, actual.RequireError(http.StatusNotFound).Message, "deleted")
+}
