@@ -41,7 +41,7 @@ export default defineConfig({
   webServer: [
     {
       name: 'server',
-      command: 'go -C server run ./dev -reset',
+      command: 'go -C server run ./dev -reset -sample=false',
       env: { DATABASE_URL, HTTP_ADDR: API_ADDRESS },
       url: `${API_URL}/healthz`,
       timeout: START_TIMEOUT_MS,

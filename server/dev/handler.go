@@ -4,15 +4,13 @@ import (
 	"encoding/json"
 	"net/http"
 
-	"faxroom/server/dev/environment"
 	"faxroom/server/internal/openapi"
 )
 
 // newHandler adds the /dev routes to the API, and lets the browser preview call both.
-func newHandler(running *environment.Environment) http.Handler {
-	dev := routes{running}
+func newHandler(dev routes) http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("/", running.App.Handler)
+	mux.Handle("/", dev.App.Handler)
 	mux.Handle("GET /dev/sample", jsonHandler(dev.getSample))
 	mux.Handle("GET /dev/mail", jsonHandler(dev.listMail))
 	mux.Handle("GET /dev/pushes", jsonHandler(dev.listPushes))

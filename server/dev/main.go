@@ -17,6 +17,7 @@ import (
 
 	"faxroom/server/dev/environment"
 	"faxroom/server/dev/simulator"
+	"faxroom/server/internal/document"
 )
 
 const (
@@ -26,9 +27,10 @@ const (
 
 func main() {
 	isReset := flag.Bool("reset", false, "drop the database and the simulator's state first")
+	hasSample := flag.Bool("sample", true, "load the sample workspace into a new database")
 	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, *isReset)
+	err := run(ctx, *isReset, *hasSample)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -36,7 +38,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, isReset bool) error {
+func run(ctx context.Context, isReset, hasSample bool) error {
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	listener, err := net.Listen("tcp", cmp.Or(os.Getenv("HTTP_ADDR"), defaultHTTPAddress))
 	if err != nil {
@@ -48,9 +50,17 @@ func run(ctx context.Context, isReset bool) error {
 	}
 	defer pool.Close()
 
-	standIns, err := environment.StartStandIns(simulator.Options{
-		NewDuration: 500 * time.Millisecond, InProgressDuration: 3 * time.Second, StateDirectory: stateDirectory,
-	})
+	documents := document.NewProcessor(document.Config{CompilationCacheDirectory: environment.GetDataDirectory("simulator-renderer")})
+	defer documents.Close()
+	providerOptions := simulator.Options{Convert: simulator.NewConverter(documents), StateDirectory: stateDirectory}
+	if hasSample {
+		if err := loadSampleWorkspace(ctx, pool, providerOptions); err != nil {
+			return fmt.Errorf("load the sample workspace: %w", err)
+		}
+	}
+
+	providerOptions.NewDuration, providerOptions.InProgressDuration = 500*time.Millisecond, 3*time.Second
+	standIns, err := environment.StartStandIns(providerOptions)
 	if err != nil {
 		return err
 	}
@@ -60,10 +70,6 @@ func run(ctx context.Context, isReset bool) error {
 	if err != nil {
 		return err
 	}
-	if err := loadSampleWorkspace(ctx, running); err != nil {
-		return fmt.Errorf("load the sample workspace: %w", err)
-	}
-
 	fmt.Println("Faxroom development server:", publicURL)
-	return running.App.Serve(ctx, listener, newHandler(running))
+	return running.App.Serve(ctx, listener, newHandler(routes{running, documents}))
 }

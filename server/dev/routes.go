@@ -13,12 +13,14 @@ import (
 
 	"faxroom/server/dev/environment"
 	"faxroom/server/dev/simulator"
+	"faxroom/server/internal/document"
 	"faxroom/server/internal/openapi"
 )
 
 // routes implements the /dev routes, which docs/development.md lists.
 type routes struct {
 	*environment.Environment
+	documents *document.Processor
 }
 
 var emptyObject = struct{}{}
@@ -81,7 +83,17 @@ func (d routes) receiveFax(r *http.Request, workspace openapi.Workspace) (any, e
 	if err != nil {
 		return nil, err
 	}
-	inbound := simulator.InboundFax{Document: content, CallerID: r.URL.Query().Get("callerId"), StationID: r.URL.Query().Get("stationId")}
+	query := r.URL.Query()
+	inbound := simulator.InboundFax{Document: content, CallerID: query.Get("callerId"), StationID: query.Get("stationId")}
+	if len(content) == 0 {
+		if inbound, err = pickSampleFax(inbound.CallerID); err != nil {
+			return nil, err
+		}
+	}
+	// An unreadable document is still delivered, with the simulator's default page count.
+	if info, err := d.documents.Inspect(r.Context(), inbound.Document); err == nil {
+		inbound.PageCount = info.PageCount
+	}
 	providerFaxID, err := d.Provider.ReceiveFax(workspace.UserID, inbound)
 	return map[string]string{"providerFaxId": providerFaxID}, err
 }
