@@ -1,4 +1,9 @@
-import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import {
+  AxiosError,
+  type AxiosAdapter,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import type { Error as ErrorBody } from '../../src/api/generated';
 import { client } from '../../src/api/generated/client.gen';
 
@@ -50,7 +55,7 @@ export function stubApi(routes: StubRoutes): StubRequest[] {
       : new StubRefusal(404, { code: 'not_found', message: `No stub for ${request.route}` });
   }
 
-  client.instance.defaults.adapter = async config => {
+  const adapter: AxiosAdapter = async config => {
     const request = toStubRequest(config);
     requests.push(request);
     const result = await getResult(request);
@@ -66,5 +71,6 @@ export function stubApi(routes: StubRoutes): StubRequest[] {
     }
     return response;
   };
+  client.setConfig({ adapter });
   return requests;
 }
