@@ -62,5 +62,5 @@ export function normalizeSearchText(text: string): string {
 
 /** "Dana Ortiz" → "Dana". */
 export function getFirstName(name: string): string {
-  return name.trim().split(/\s+/)[0];
+  return name.trim().replace(/\s.*/s, '');
 }
