@@ -6,9 +6,10 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useBulletins } from '../api';
-import { useFaxCounts } from '../store';
+import { useFaxCounts, useIsSelecting } from '../store';
 import type { TabParamList } from '../utils/routes';
 import { formatBadgeCount } from '../utils/text';
+import { InboxTab } from './InboxTab';
 import { TabIcon, type TabIconName } from './TabIcon';
 import { TitleOnlyScreen } from './TitleOnlyScreen';
 
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
   const { colors, fonts } = useTheme();
   const insets = useSafeAreaInsets();
   const counts = useFaxCounts();
+  const isSelecting = useIsSelecting();
   const unreadCount = useBulletins().data?.filter(({ isRead }) => !isRead).length;
   const screenOptions: BottomTabNavigationOptions = {
     headerShown: false,
@@ -49,8 +51,11 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen
         name="Inbox"
-        component={TitleOnlyScreen}
-        options={createTabOptions('Inbox', 'file-tray-full', counts?.new, 'new')}
+        component={InboxTab}
+        options={{
+          ...createTabOptions('Inbox', 'file-tray-full', counts?.new, 'new'),
+          ...(isSelecting && { tabBarStyle: { display: 'none' } }),
+        }}
       />
       <Tab.Screen
         name="Sent"

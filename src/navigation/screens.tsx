@@ -6,6 +6,7 @@ import { CheckEmailScreen } from '../0-auth/CheckEmailScreen';
 import { InvitationScreen } from '../0-auth/InvitationScreen';
 import { SetupScreen } from '../0-auth/SetupScreen';
 import { WelcomeScreen } from '../0-auth/WelcomeScreen';
+import { FaxDetailScreen } from '../2-fax-detail/FaxDetailScreen';
 import type { RootStackParamList } from '../utils/routes';
 import { TabNavigator } from './TabNavigator';
 import { TitleOnlyScreen } from './TitleOnlyScreen';
@@ -37,6 +38,7 @@ export const FAX_SCREENS = (
     <Screen name="Tabs" component={TabNavigator} />
 
     {/* Reading */}
+    <Screen name="FaxDetail" component={FaxDetailScreen} getId={({ params }) => params.faxId} />
 
     {/* Sending */}
 

@@ -45,6 +45,10 @@ export function useSelection(): Selection {
   return useAppSelector(state => state.selection);
 }
 
+export function useIsSelecting(): boolean {
+  return useAppSelector(state => state.selection.isSelecting);
+}
+
 export function useIsFaxSelected(faxId: string): boolean {
   return useAppSelector(state => state.selection.faxIds.includes(faxId));
 }

@@ -1,16 +1,27 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi } from '../client';
 import * as sdk from '../generated';
 import type { Member, Profile } from '../generated';
 import { useApiMutation, type Mutation } from '../hooks';
 import { queryKeys } from '../queryKeys';
 
+const membersQuery = queryOptions({
+  queryKey: queryKeys.members,
+  queryFn: async () => (await callApi(() => sdk.listMembers())).members,
+});
+
 /** Includes pending invitations, whose `joinedAt` is null. */
 export function useMembers(): UseQueryResult<Member[]> {
+  return useQuery(membersQuery);
+}
+
+/** Renders again only when that member's name changes, so any row may call it. */
+export function useMemberName(memberId: string | null | undefined): string | undefined {
   return useQuery({
-    queryKey: queryKeys.members,
-    queryFn: async () => (await callApi(() => sdk.listMembers())).members,
-  });
+    ...membersQuery,
+    enabled: Boolean(memberId),
+    select: members => members.find(({ id }) => id === memberId)?.displayName,
+  }).data;
 }
 
 export function useInviteMember(): Mutation<string, Member> {

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import type { Fax } from '../api';
+import { Card } from '../components/Card';
+import { GroupRow } from '../components/GroupRow';
+import { OutboundActions } from '../components/OutboundActions';
+import { RowGroup } from '../components/RowGroup';
+
+const ActionsCard = styled(Card)`
+  padding: 4px 12px;
+`;
+
+/** The confirmation of a delivered fax, or the progress or failure of any other. */
+export function OutboundStatus({ fax }: { fax: Fax }): ReactElement {
+  const navigation = useNavigation();
+  if (fax.status !== 'Completed') {
+    return (
+      <ActionsCard>
+        <OutboundActions fax={fax} />
+      </ActionsCard>
+    );
+  }
+  return (
+    <RowGroup>
+      <GroupRow
+        icon="receipt-outline"
+        label="Delivery confirmation"
+        onPress={() => navigation.navigate('DeliveryConfirmation', { faxId: fax.id })}
+      />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,20 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useLatestCallback } from './useLatestCallback';
+
+/** While `isEnabled`, Android's back button calls `onBack` instead of leaving the screen. */
+export function useBackButton(isEnabled: boolean, onBack: () => void): void {
+  const handleBack = useLatestCallback(() => {
+    onBack();
+    return true;
+  });
+  useFocusEffect(
+    useCallback(() => {
+      if (isEnabled && Platform.OS === 'android') {
+        const subscription = BackHandler.addEventListener('hardwareBackPress', handleBack);
+        return () => subscription.remove();
+      }
+    }, [isEnabled, handleBack]),
+  );
+}
