@@ -17,7 +17,7 @@ beforeEach(async () => {
   await device.start();
   await advance();
   await secureStorage.setItem('signature', 'strokes');
-  await loadImage(device.fakes.services.files, `/faxes/${fax.id}/thumbnail`);
+  await loadImage(device.fakes.services.files, { faxId: fax.id, remoteNumber: fax.remoteNumber });
   device.dispatch(openDraft({ replyToFaxId: fax.id }));
 });
 

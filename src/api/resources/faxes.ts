@@ -1,6 +1,6 @@
 import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { format } from 'date-fns';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useServices } from '../../services';
 import { callApi } from '../client';
 import { useExport } from '../files';
@@ -8,7 +8,7 @@ import * as sdk from '../generated';
 import type { Fax, ReplyEvent } from '../generated';
 import type { Mutation } from '../hooks';
 import { queryKeys } from '../queryKeys';
-import { evictFaxes, faxArrivals } from '../sync/syncChanges';
+import { evictFaxes } from '../sync/syncChanges';
 
 /** Under half of the server's 45-second expiry, so that one lost request leaves no gap. */
 const PRESENCE_INTERVAL_MS = 20_000;
@@ -53,10 +53,4 @@ export function useReplyPresence(id: string | undefined): void {
       lastRequest.then(() => callApi(() => sdk.endReplyPresence({ path: { id } }))).catch(() => {});
     };
   }, [id]);
-}
-
-/** Calls `listener` once for each fax that arrives while the app runs. Spam is left out. */
-export function useFaxArrivals(listener: (fax: Fax) => void): void {
-  const handleArrival = useEffectEvent(listener);
-  useEffect(() => faxArrivals.subscribe(fax => handleArrival(fax)), []);
 }

@@ -99,7 +99,11 @@ describe('the sync loop', () => {
 
   test('a deletion removes the row and its images', async () => {
     await startDevice(1);
-    await loadImage(device.fakes.services.files, `/faxes/${faxes[0].id}/pages/1`);
+    await loadImage(device.fakes.services.files, {
+      faxId: faxes[0].id,
+      remoteNumber: faxes[0].remoteNumber,
+      pageNumber: 1,
+    });
     server.deleteFax(faxes[0].id);
     await advance();
     expect(device.listFaxes('all')).toEqual([]);
