@@ -30,6 +30,7 @@ func Load(getenv func(string) string) (Config, error) {
 		PollInterval:         readOptional(env, "POLL_INTERVAL", parsePollInterval, 30*time.Second),
 		Mail:                 env.readMail(),
 		CacheDirectory:       env.readCacheDirectory(),
+		IsTextRecognitionOff: !readOptional(env, "TEXT_RECOGNITION", parseBoolean, true),
 		HTTPAddress:          readOptional(env, "HTTP_ADDR", parseListenAddress, ":8080"),
 		MetricsAddress:       readOptional(env, "METRICS_ADDR", parseListenAddress, ""),
 		LogLevel:             readOptional(env, "LOG_LEVEL", parseLogLevel, slog.LevelInfo),

@@ -112,6 +112,14 @@ func parseCount(text string) (int, error) {
 	return count, nil
 }
 
+func parseBoolean(text string) (bool, error) {
+	value, err := strconv.ParseBool(text)
+	if err != nil {
+		return false, errors.New("must be true or false")
+	}
+	return value, nil
+}
+
 func parsePort(text string) (int, error) {
 	port, err := strconv.ParseUint(text, 10, 16)
 	if err != nil || port == 0 {

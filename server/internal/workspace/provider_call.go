@@ -17,6 +17,8 @@ var ErrCredentialsRefused = apperror.New(apperror.CodeCredentials,
 
 type credentials struct {
 	appID, apiKey, userID string
+	// apiKeyCipher is set on stored credentials, and differs each time that they are saved.
+	apiKeyCipher []byte
 }
 
 // CallProvider runs call with the workspace's token, and once more with a new token if the
@@ -31,7 +33,7 @@ func (s *Service) CallProvider(ctx context.Context, workspaceID uuid.UUID, call 
 	if !errors.Is(err, efax.ErrTokenRefused) && !errors.Is(err, efax.ErrUnauthorized) {
 		return err
 	}
-	if err := s.SetCredentialRefused(ctx, workspaceID, true); err != nil {
+	if err := s.updateRefusedFlag(ctx, workspaceID, true, stored.apiKeyCipher); err != nil {
 		return err
 	}
 	return ErrCredentialsRefused
@@ -39,9 +41,15 @@ func (s *Service) CallProvider(ctx context.Context, workspaceID uuid.UUID, call 
 
 // SetCredentialRefused shows or clears the team's "Re-enter credentials" banner.
 func (s *Service) SetCredentialRefused(ctx context.Context, workspaceID uuid.UUID, isRefused bool) error {
+	return s.updateRefusedFlag(ctx, workspaceID, isRefused, nil)
+}
+
+// updateRefusedFlag changes nothing if apiKeyCipher is set and the owner has since replaced it.
+func (s *Service) updateRefusedFlag(ctx context.Context, workspaceID uuid.UUID, isRefused bool, apiKeyCipher []byte) error {
 	_, err := s.Pool.Exec(ctx, `
 		UPDATE workspaces SET is_credential_refused = $2, version = version + 1, metadata_version = version + 1
-		WHERE id = $1 AND is_credential_refused <> $2`, workspaceID, isRefused)
+		WHERE id = $1 AND is_credential_refused <> $2 AND api_key_cipher = coalesce($3, api_key_cipher)`,
+		workspaceID, isRefused, apiKeyCipher)
 	return err
 }
 
@@ -61,16 +69,15 @@ func (s *Service) callWithCredentials(ctx context.Context, account credentials, 
 
 func (s *Service) getCredentials(ctx context.Context, workspaceID uuid.UUID) (credentials, error) {
 	var stored credentials
-	var apiKeyCipher []byte
 	err := s.Pool.QueryRow(ctx, `SELECT app_id, user_id, api_key_cipher FROM workspaces WHERE id = $1`, workspaceID).
-		Scan(&stored.appID, &stored.userID, &apiKeyCipher)
+		Scan(&stored.appID, &stored.userID, &stored.apiKeyCipher)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return credentials{}, ErrClosed
 	}
 	if err != nil {
 		return credentials{}, err
 	}
-	apiKey, err := s.Keyring.Decrypt(apiKeyCipher)
+	apiKey, err := s.Keyring.Decrypt(stored.apiKeyCipher)
 	stored.apiKey = string(apiKey)
 	return stored, err
 }
