@@ -3,6 +3,7 @@ import { StatusBar, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { ContactsProvider } from '../components/contacts/ContactsProvider';
 import { ServicesProvider, type Services } from '../services';
 import { DataProvider, useAppearance } from '../store';
 import { darkTheme, lightTheme } from '../theme/theme';
@@ -31,7 +32,9 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
       <SafeAreaProvider>
         <ServicesProvider services={services}>
           <DataProvider fallback={<LaunchScreen />}>
-            <AppearanceProvider>{children}</AppearanceProvider>
+            <ContactsProvider>
+              <AppearanceProvider>{children}</AppearanceProvider>
+            </ContactsProvider>
           </DataProvider>
         </ServicesProvider>
       </SafeAreaProvider>
