@@ -7,6 +7,7 @@ import (
 	"strconv"
 	"strings"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,9 +22,10 @@ const (
 
 // VersionListener follows every workspace's version over one connection, and wakes held syncs.
 type VersionListener struct {
-	config  *pgx.ConnConfig
-	logger  *slog.Logger
-	stopped chan struct{}
+	config      *pgx.ConnConfig
+	logger      *slog.Logger
+	stopped     chan struct{}
+	waiterCount atomic.Int64
 
 	mutex    sync.Mutex
 	versions map[uuid.UUID]*watchedVersion
@@ -57,6 +59,8 @@ func (l *VersionListener) Run(ctx context.Context) {
 
 // WaitForChange reports whether the workspace's version exceeded sinceVersion within timeout.
 func (l *VersionListener) WaitForChange(ctx context.Context, workspaceID uuid.UUID, sinceVersion int, timeout time.Duration) bool {
+	l.waiterCount.Add(1)
+	defer l.waiterCount.Add(-1)
 	deadline := time.After(timeout)
 	for {
 		l.mutex.Lock()
@@ -75,6 +79,11 @@ func (l *VersionListener) WaitForChange(ctx context.Context, workspaceID uuid.UU
 			return false
 		}
 	}
+}
+
+// CountWaiters returns the number of syncs that this instance is holding.
+func (l *VersionListener) CountWaiters() int {
+	return int(l.waiterCount.Load())
 }
 
 func (l *VersionListener) listen(ctx context.Context) error {
