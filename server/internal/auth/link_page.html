@@ -58,7 +58,9 @@
       <h1>Faxroom</h1>
       <p>You're one tap from signing in.</p>
       <a href="faxroom://sign-in?token={{.}}">Open Faxroom</a>
-      <small>Is Faxroom on another device? Type the 8-digit code from the e-mail into the app.</small>
+      <small
+        >Is Faxroom on another device? Type the 8-digit code from the e-mail into the app.</small
+      >
     </main>
   </body>
 </html>
