@@ -8,6 +8,9 @@ import (
 
 func (s *Server) CreateWorkspace(ctx context.Context, request openapi.CreateWorkspaceRequestObject) (openapi.CreateWorkspaceResponseObject, error) {
 	created, err := s.Workspaces.Create(ctx, getActor(ctx), *request.Body)
+	if err == nil {
+		s.requestFirstPoll(ctx, created.ID)
+	}
 	return openapi.CreateWorkspace201JSONResponse(created), err
 }
 
@@ -22,6 +25,9 @@ func (s *Server) CloseWorkspace(ctx context.Context, _ openapi.CloseWorkspaceReq
 
 func (s *Server) UpdateCredentials(ctx context.Context, request openapi.UpdateCredentialsRequestObject) (openapi.UpdateCredentialsResponseObject, error) {
 	updated, err := s.Workspaces.UpdateCredentials(ctx, getActor(ctx), *request.Body)
+	if err == nil {
+		s.requestFirstPoll(ctx, updated.ID)
+	}
 	return openapi.UpdateCredentials200JSONResponse(updated), err
 }
 

@@ -139,8 +139,8 @@ func (s *Service) countReadablePages(ctx context.Context, content []byte) (int, 
 }
 
 func (s *Service) correctPageCount(ctx context.Context, fax openapi.Fax, pageCount int) error {
-	storedCount, err := database.QueryColumn[int](ctx, s.Pool, `SELECT pages FROM faxes WHERE id = $1 AND pages <> $2`, fax.ID, pageCount)
-	if err != nil || len(storedCount) == 0 {
+	isWrong, err := database.QueryValue[bool](ctx, s.Pool, `SELECT EXISTS (SELECT FROM faxes WHERE id = $1 AND pages <> $2)`, fax.ID, pageCount)
+	if err != nil || !isWrong {
 		return err
 	}
 	return s.Workspaces.ApplyChange(ctx, fax.WorkspaceID, func(change workspace.Change) error {

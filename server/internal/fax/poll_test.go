@@ -14,6 +14,12 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
+// startRarelyPolledTeam returns a team whose provider is polled only on request.
+func startRarelyPolledTeam(t *testing.T) apitest.Team {
+	t.Parallel()
+	return apitest.StartWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.PollInterval = time.Hour }}).CreateTeam()
+}
+
 func TestReceivedFaxArrivesAsNewAndNotifiesOnce(t *testing.T) {
 	team := startParallelTeam(t)
 
@@ -150,7 +156,7 @@ func TestForbiddenListIsACredentialRefusal(t *testing.T) {
 }
 
 func TestAnotherProviderAccountImportsItsHistory(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startRarelyPolledTeam(t)
 	team.ReceiveFax(harborNumber)
 	team.Account = simulator.NewAccount("+14155550111")
 	require.NoError(t, team.Server.Provider.AddAccount(team.Account))
@@ -187,9 +193,8 @@ func TestPollingResumesWhenAKilledInstanceLeaseExpires(t *testing.T) {
 }
 
 func TestWebhookTriggersAPollAndIgnoresItsBody(t *testing.T) {
-	t.Parallel()
-	server := apitest.StartWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.PollInterval = time.Hour }})
-	team := server.CreateTeam()
+	team := startRarelyPolledTeam(t)
+	server := team.Server
 	webhookURL := *apitest.Decode[openapi.Profile](team.Owner.Get("/me")).Workspace.WebhookURL
 	deliverFaxes(t, team, 1, time.Now(), 0)
 
