@@ -43,7 +43,8 @@ CREATE INDEX faxes_filter_sent ON faxes (workspace_id, received_at, id) WHERE di
 CREATE INDEX faxes_filter_sent_in_progress ON faxes (workspace_id, received_at, id)
     WHERE status IN ('NewlySent', 'Transmitting');
 CREATE INDEX faxes_filter_sent_completed ON faxes (workspace_id, received_at, id) WHERE status = 'Completed';
-CREATE INDEX faxes_filter_sent_failed ON faxes (workspace_id, received_at, id) WHERE status = 'Failed';
+CREATE INDEX faxes_filter_sent_failed ON faxes (workspace_id, received_at, id)
+    WHERE status = 'Failed' AND NOT archived;
 
 CREATE TABLE fax_documents (
     fax_id         uuid NOT NULL REFERENCES faxes ON DELETE CASCADE,

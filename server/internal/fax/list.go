@@ -35,7 +35,7 @@ var filterConditions = map[openapi.FaxFilter]string{
 	openapi.FaxFilterSent:           inWorkspace + `direction = 'out'`,
 	openapi.FaxFilterSentInProgress: inWorkspace + `status IN ('NewlySent', 'Transmitting')`,
 	openapi.FaxFilterSentCompleted:  inWorkspace + `status = 'Completed'`,
-	openapi.FaxFilterSentFailed:     inWorkspace + `status = 'Failed'`,
+	openapi.FaxFilterSentFailed:     inWorkspace + `status = 'Failed' AND NOT archived`,
 }
 
 // An empty number would group unrelated unknown senders.

@@ -44,6 +44,16 @@ func TestBusyLineFailsInPlainWords(t *testing.T) {
 	require.Equal(t, new("The line was busy."), actual.Outbound.Error)
 }
 
+func TestArchivedFailureLeavesTheFailedCount(t *testing.T) {
+	team := startSendingTeam(t)
+	failed := team.sendToBusyLine(coverFields)
+	require.Equal(t, 1, apitest.Decode[openapi.FaxCounts](team.Owner.Get("/fax-counts")).SentFailed)
+
+	team.Owner.Patch("/faxes/"+failed.ID.String(), openapi.FaxUpdate{Archived: new(true)}).RequireSuccess()
+
+	require.Zero(t, apitest.Decode[openapi.FaxCounts](team.Owner.Get("/fax-counts")).SentFailed)
+}
+
 func TestFailureNotifiesOnlyTheSender(t *testing.T) {
 	team := startSendingTeam(t)
 	team.Owner.Put("/device", openapi.DeviceRegistration{Token: "owner", Platform: openapi.DevicePlatformIos}).RequireSuccess()

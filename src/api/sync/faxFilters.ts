@@ -21,7 +21,7 @@ const FILTER_PREDICATES: Record<FaxFilter, (fax: Fax, memberId?: string) => bool
   sent: fax => fax.direction === 'out',
   sent_in_progress: fax => fax.status === 'NewlySent' || fax.status === 'Transmitting',
   sent_completed: fax => fax.status === 'Completed',
-  sent_failed: fax => fax.status === 'Failed',
+  sent_failed: fax => fax.status === 'Failed' && !fax.archived,
 };
 
 export function matchesFilter(fax: Fax, filter: FaxFilter, memberId?: string): boolean {
