@@ -3,7 +3,9 @@ import { useCurrentMember, useMemberName, type Fax } from '../api';
 import { getFirstName } from '../utils/text';
 
 /** Returns "Dana is replying" while a teammate has a reply to `fax` open. */
-export function useReplyingLabel({ replyPresences }: Fax): string | undefined {
+export function useReplyingLabel({
+  replyPresences,
+}: Pick<Fax, 'replyPresences'>): string | undefined {
   const memberId = useCurrentMember()?.id;
   const [, countExpiry] = useReducer((count: number) => count + 1, 0);
   const presence = replyPresences.find(

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { ReplyPromptSheet } from '../3-compose/ReplyPromptSheet';
 import { QueueFeedback } from '../components/QueueFeedback';
 import { useNotifications } from './useNotifications';
 
@@ -8,9 +9,12 @@ export function BackgroundTasks(): ReactElement {
   const navigation = useNavigation();
   useNotifications();
   return (
-    <QueueFeedback
-      onOpenDraft={draftId => navigation.navigate('Compose', { draftId })}
-      onOpenBulkReply={faxIds => navigation.navigate('BulkReply', { faxIds })}
-    />
+    <>
+      <ReplyPromptSheet />{' '}
+      <QueueFeedback
+        onOpenDraft={draftId => navigation.navigate('Compose', { draftId })}
+        onOpenBulkReply={faxIds => navigation.navigate('BulkReply', { faxIds })}
+      />
+    </>
   );
 }

@@ -5,6 +5,7 @@ import {
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { SentScreen } from '../4-sent/SentScreen';
 import { useBulletins } from '../api';
 import { useFaxCounts, useIsSelecting } from '../store';
 import type { TabParamList } from '../utils/routes';
@@ -59,7 +60,7 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Sent"
-        component={TitleOnlyScreen}
+        component={SentScreen}
         options={createTabOptions('Sent', 'paper-plane', counts?.sentFailed, 'failed')}
       />
       <Tab.Screen

@@ -7,6 +7,10 @@ import { InvitationScreen } from '../0-auth/InvitationScreen';
 import { SetupScreen } from '../0-auth/SetupScreen';
 import { WelcomeScreen } from '../0-auth/WelcomeScreen';
 import { FaxDetailScreen } from '../2-fax-detail/FaxDetailScreen';
+import { BulkProgressScreen } from '../3-compose/bulk/BulkProgress';
+import { BulkReplyScreen } from '../3-compose/bulk/BulkReplyScreen';
+import { ComposeScreen } from '../3-compose/ComposeScreen';
+import { OutboundPreviewScreen } from '../3-compose/OutboundPreviewScreen';
 import type { RootStackParamList } from '../utils/routes';
 import { TabNavigator } from './TabNavigator';
 import { TitleOnlyScreen } from './TitleOnlyScreen';
@@ -41,6 +45,15 @@ export const FAX_SCREENS = (
     <Screen name="FaxDetail" component={FaxDetailScreen} getId={({ params }) => params.faxId} />
 
     {/* Sending */}
+    <Screen name="Compose" component={ComposeScreen} options={SLIDE_UP} />
+    <Screen name="OutboundPreview" component={OutboundPreviewScreen} />
+    <Screen
+      name="BulkReply"
+      component={BulkReplyScreen}
+      options={SLIDE_UP}
+      getId={({ params }) => [...params.faxIds].sort().join()}
+    />
+    <Screen name="BulkProgress" component={BulkProgressScreen} options={SLIDE_UP} />
 
     {/* Bulletins */}
   </>

@@ -20,6 +20,8 @@ export interface DraftFields {
   sourcePages?: SourcePage[];
   /** Why the server refused this fax the last time that it was sent. */
   refusalMessage?: string;
+  /** Holds only prefilled values, so it is not listed as unsent work. Any update clears this. */
+  isPristine?: boolean;
 }
 
 export interface ComposeDraft extends DraftFields {

@@ -25,6 +25,10 @@ export function selectDraft(state: RootState, draftId?: string): ComposeDraft | 
   return state.drafts.find(({ id }) => id === draftId);
 }
 
+export function selectEditedDrafts(state: RootState): ComposeDraft[] {
+  return state.drafts.filter(({ isPristine }) => !isPristine);
+}
+
 function getDraftPurpose({ replyToFaxId, sourceFaxId }: Partial<DraftFields>): string {
   if (replyToFaxId) {
     return `reply:${replyToFaxId}`;
@@ -32,18 +36,23 @@ function getDraftPurpose({ replyToFaxId, sourceFaxId }: Partial<DraftFields>): s
   return sourceFaxId ? `forward:${sourceFaxId}` : 'new';
 }
 
+export function createDraft(fields: Partial<DraftFields>): AppThunk<ComposeDraft> {
+  return dispatch => {
+    const identity = { id: createUuid(), idempotencyKey: createUuid() };
+    return dispatch(draftCreated({ ...EMPTY_FIELDS, ...fields, ...identity })).payload;
+  };
+}
+
 /**
- * Returns the draft that answers `fields.replyToFaxId`, forwards `fields.sourceFaxId` or, with
- * neither, is a new fax. When there is none, creates it from `fields`.
+ * Returns the newest draft that answers `fields.replyToFaxId`, forwards `fields.sourceFaxId` or,
+ * with neither, is a new fax. When there is none or it is pristine, creates one from `fields`.
  */
 export function openDraft(fields: Partial<DraftFields> = {}): AppThunk<ComposeDraft> {
   return (dispatch, getState) => {
     const purpose = getDraftPurpose(fields);
-    const existingDraft = getState().drafts.find(draft => getDraftPurpose(draft) === purpose);
-    const identity = { id: createUuid(), idempotencyKey: createUuid() };
-    return (
-      existingDraft ?? dispatch(draftCreated({ ...EMPTY_FIELDS, ...fields, ...identity })).payload
-    );
+    const drafts = getState().drafts.filter(draft => getDraftPurpose(draft) === purpose);
+    drafts.filter(({ isPristine }) => isPristine).forEach(({ id }) => dispatch(draftRemoved(id)));
+    return drafts.filter(({ isPristine }) => !isPristine).at(-1) ?? dispatch(createDraft(fields));
   };
 }
 

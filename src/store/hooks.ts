@@ -1,9 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
+import { shallowEqual } from 'react-redux';
 import { toApiError, type Mutation, type SignInVerification, type SupportRequest } from '../api';
 import type { ComposeDraft } from './composeDraft';
-import { selectDraft } from './draftActions';
+import { selectDraft, selectEditedDrafts } from './draftActions';
 import { deleteAccount, signIn, signOut } from './sessionActions';
-import type { RefusedBulkReply } from './slices/bulkReplies';
+import type { BulkReplyDraft } from './slices/bulkReplies';
 import type { Appearance } from './slices/preferences';
 import type { ReplyPrompt } from './slices/replyPrompt';
 import type { Selection } from './slices/selection';
@@ -55,7 +56,7 @@ export function useIsFaxSelected(faxId: string): boolean {
 
 /** Oldest first. A refused fax is among them, with its `refusalMessage`. */
 export function useDrafts(): ComposeDraft[] {
-  return useAppSelector(state => state.drafts);
+  return useAppSelector(selectEditedDrafts, shallowEqual);
 }
 
 /** Returns undefined once the draft is sent or discarded. */
@@ -63,8 +64,9 @@ export function useDraft(draftId: string | undefined): ComposeDraft | undefined 
   return useAppSelector(state => selectDraft(state, draftId));
 }
 
-export function useRefusedBulkReplies(): RefusedBulkReply[] {
-  return useAppSelector(state => state.bulkReplies.refused);
+/** Oldest first. A refused bulk reply is among them, with its `refusalMessage`. */
+export function useBulkReplyDrafts(): BulkReplyDraft[] {
+  return useAppSelector(state => state.bulkReplies.drafts);
 }
 
 export function useSupportDraft(): SupportRequest | null {

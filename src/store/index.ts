@@ -9,7 +9,11 @@ export * from './queue/queueHooks';
 export type { FaxSendEntry } from './queue/writes';
 export * from './replyPromptActions';
 export { clearLocalData } from './sessionActions';
-export { discardRefusedBulkReply, type RefusedBulkReply } from './slices/bulkReplies';
+export {
+  discardBulkReplyDraft,
+  saveBulkReplyDraft,
+  type BulkReplyDraft,
+} from './slices/bulkReplies';
 export { updateDraft } from './slices/drafts';
 export { dismissFirstNotice, type Notice } from './slices/notices';
 export { setAppearance, type Appearance } from './slices/preferences';

@@ -24,6 +24,12 @@ export type RootStackParamList = {
 
   // Sending
   Compose: { draftId?: string; replyToFaxId?: string; forwardFaxId?: string } | undefined;
+  OutboundPreview: {
+    draftId: string;
+    toNumber: string;
+    recipientName: string;
+    recipientOrganisation: string;
+  };
   Sign: { faxId: string; pageNumber?: number };
   BulkReply: { faxIds: string[] };
   BulkProgress: { batchId: string };

@@ -21,7 +21,8 @@ type ItemListProps<Item> = {
   getDate?: (item: Item) => DateInput;
   /** A row renders again only when its item or this function changes. Rows are recycled. */
   renderItem: (item: Item) => ReactNode;
-  emptyState: EmptyStateProps;
+  /** Omit it while `header` has content of its own. */
+  emptyState?: EmptyStateProps;
   /** Draws each day's rows in one shared card. */
   isGrouped?: boolean;
   isLoading?: boolean;
@@ -107,7 +108,7 @@ export function ItemList<Item>({
 
   const retryLoading = onRetry ?? refreshItems;
 
-  function renderPlaceholder(): ReactElement {
+  function renderPlaceholder(): ReactElement | undefined {
     if (isLoading) {
       return (
         <Gutter>
@@ -118,7 +119,7 @@ export function ItemList<Item>({
     return errorMessage ? (
       <ErrorState message={errorMessage} onRetry={retryLoading} />
     ) : (
-      <EmptyState {...emptyState} />
+      emptyState && <EmptyState {...emptyState} />
     );
   }
 

@@ -194,11 +194,11 @@ describe('refusals', () => {
     server.failNext('POST /bulk-replies', { refusal: { status: 422, code: 'invalid' } });
     device.dispatch(sendBulkReply(createId(7), body));
     await advance();
-    expect(device.state.bulkReplies.refused).toMatchObject([{ body, message: 'Refused.' }]);
+    expect(device.state.bulkReplies.drafts).toMatchObject([{ body, refusalMessage: 'Refused.' }]);
     device.dispatch(sendBulkReply(createId(7), body));
     await advance();
     expect(device.state.bulkReplies).toEqual({
-      refused: [],
+      drafts: [],
       accepted: [{ idempotencyKey: createId(7), batchId: expect.any(String) }],
     });
   });

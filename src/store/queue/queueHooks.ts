@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useFaxCache } from '../../api/resources/serverFaxes';
 import type { FaxCache } from '../../api/sync/faxCache';
+import { selectEditedDrafts } from '../draftActions';
 import { useAppSelector } from '../store';
 import { selectEntry } from './processEntry';
 import { isFaxSendEntry, type FaxSendEntry } from './writes';
@@ -46,20 +47,21 @@ export function useBulkReplyResult(idempotencyKey: string | undefined): BulkRepl
     const hasKey = (result: { idempotencyKey: string }): boolean =>
       result.idempotencyKey === idempotencyKey;
     const accepted = state.bulkReplies.accepted.find(hasKey);
-    const refused = state.bulkReplies.refused.find(hasKey);
+    const message = state.bulkReplies.drafts.find(hasKey)?.refusalMessage;
     const entry = selectEntry(state, idempotencyKey ?? '');
     if (accepted) {
       return { status: 'accepted', batchId: accepted.batchId };
     }
-    return refused && !entry
-      ? { status: 'refused', message: refused.message }
+    return message !== undefined && !entry
+      ? { status: 'refused', message }
       : { status: entry?.status ?? 'unsent' };
   }, shallowEqual);
 }
 
-/** Counts what a sign-out would discard: queued writes, drafts and refused bulk replies. */
+/** Counts what a sign-out would discard: queued writes and drafts. */
 export function useUnsentCount(): number {
   return useAppSelector(
-    ({ queue, drafts, bulkReplies }) => queue.length + drafts.length + bulkReplies.refused.length,
+    state =>
+      state.queue.length + selectEditedDrafts(state).length + state.bulkReplies.drafts.length,
   );
 }

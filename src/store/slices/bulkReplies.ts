@@ -5,35 +5,40 @@ import { localDataCleared } from './session';
 
 const MAX_ACCEPTED_COUNT = 20;
 
-export interface RefusedBulkReply {
+export interface BulkReplyDraft {
   idempotencyKey: string;
   body: BulkReplyCreation;
-  message: string;
+  /** Why the server refused this reply the last time that it was sent. */
+  refusalMessage?: string;
 }
 
-interface BulkReplyResults {
+interface BulkReplies {
   accepted: { idempotencyKey: string; batchId: string }[];
-  refused: RefusedBulkReply[];
+  drafts: BulkReplyDraft[];
 }
 
-const initialState: BulkReplyResults = { accepted: [], refused: [] };
+const initialState: BulkReplies = { accepted: [], drafts: [] };
+
+function removeDraft(state: BulkReplies, removedKey: string): void {
+  state.drafts = state.drafts.filter(({ idempotencyKey }) => idempotencyKey !== removedKey);
+}
 
 export const bulkRepliesSlice = createSlice({
   name: 'bulkReplies',
   initialState,
   reducers: {
-    discardRefusedBulkReply(state, { payload }: PayloadAction<string>) {
-      state.refused = state.refused.filter(({ idempotencyKey }) => idempotencyKey !== payload);
+    saveBulkReplyDraft(state, { payload }: PayloadAction<BulkReplyDraft>) {
+      removeDraft(state, payload.idempotencyKey);
+      state.drafts.push(payload);
     },
+    discardBulkReplyDraft: (state, { payload }: PayloadAction<string>) =>
+      removeDraft(state, payload),
   },
   extraReducers: builder =>
     builder
-      .addCase(writeEnqueued, (state, { payload: { write } }) => {
+      .addCase(writeEnqueued, (state, { payload: { id, write } }) => {
         if (write.kind === 'bulkReply') {
-          // A new reply to the same faxes replaces the refused one.
-          state.refused = state.refused.filter(
-            ({ body }) => !write.body.faxIds.every(id => body.faxIds.includes(id)),
-          );
+          removeDraft(state, id);
         }
       })
       .addCase(writeCompleted, (state, { payload: { id, batchId } }) => {
@@ -44,10 +49,11 @@ export const bulkRepliesSlice = createSlice({
       })
       .addCase(writeRefused, (state, { payload: { entry, message } }) => {
         if (entry.write.kind === 'bulkReply') {
-          state.refused.push({ idempotencyKey: entry.id, body: entry.write.body, message });
+          const { body } = entry.write;
+          state.drafts.push({ idempotencyKey: entry.id, body, refusalMessage: message });
         }
       })
       .addCase(localDataCleared, () => initialState),
 });
 
-export const { discardRefusedBulkReply } = bulkRepliesSlice.actions;
+export const { saveBulkReplyDraft, discardBulkReplyDraft } = bulkRepliesSlice.actions;

@@ -14,6 +14,7 @@ export const draftsSlice = createSlice({
       const draft = drafts.find(({ id }) => id === payload.id);
       if (draft) {
         Object.assign(draft, payload.changes);
+        delete draft.isPristine;
       }
     },
     draftRemoved: (drafts, { payload }: PayloadAction<string>) =>

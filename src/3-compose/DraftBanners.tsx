@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useReachability, type Fax } from '../api';
+import { Banner } from '../components/Banner';
+import { updateDraft, useAppDispatch, type ComposeDraft } from '../store';
+import { useReplyConflict } from './useConfirmSecondReply';
+
+interface DraftBannersProps {
+  draft: ComposeDraft;
+  answeredFax: Fax | undefined;
+  /** The fax that the draft answers or forwards was deleted. */
+  isFaxDeleted: boolean;
+}
+
+const DETACHED_FIELDS = {
+  replyToFaxId: undefined,
+  seenVersion: undefined,
+  sourceFaxId: undefined,
+  sourcePages: undefined,
+  refusalMessage: undefined,
+};
+
+export function OfflineSendBanner(): ReactElement | null {
+  return useReachability() === 'online' ? null : (
+    <Banner
+      icon="cloud-offline-outline"
+      message="You're offline. This will send when you're back."
+    />
+  );
+}
+
+export function DraftBanners({
+  draft,
+  answeredFax,
+  isFaxDeleted,
+}: DraftBannersProps): ReactElement {
+  const dispatch = useAppDispatch();
+  const conflict = useReplyConflict(answeredFax ? [answeredFax] : []);
+
+  return (
+    <>
+      {isFaxDeleted ? (
+        <Banner
+          tone="danger"
+          message="The original fax was deleted. You can still send your message and attachments."
+          action={{
+            label: 'Make it a new fax',
+            onPress: () => dispatch(updateDraft({ id: draft.id, changes: DETACHED_FIELDS })),
+          }}
+        />
+      ) : null}
+      {draft.refusalMessage && !isFaxDeleted ? (
+        <Banner tone="danger" message={draft.refusalMessage} />
+      ) : null}
+      {conflict ? <Banner icon="people-outline" message={conflict} /> : null}
+      <OfflineSendBanner />
+    </>
+  );
+}
