@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"bytes"
+	"context"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -17,8 +18,9 @@ import (
 // Client calls the API as one account. Its Actor is as it was at sign-in.
 type Client struct {
 	environment.Login
-	server *Server
-	header http.Header
+	t       testing.TB
+	baseURL string
+	header  http.Header
 }
 
 // RawBody is a request body that is sent as it is. Any other body is encoded as JSON.
@@ -35,9 +37,18 @@ type Response struct {
 	t      testing.TB
 }
 
+// NewClient returns a client of the server at baseURL that sends token, which may be empty.
+func NewClient(t testing.TB, baseURL, token string) Client {
+	return Client{Login: environment.Login{Token: token}, t: t, baseURL: baseURL}
+}
+
 // NewClient returns a client that sends token, which may be empty.
 func (s *Server) NewClient(token string) Client {
-	return Client{Login: environment.Login{Token: token}, server: s}
+	return NewClient(s.t, s.URL, token)
+}
+
+func (s *Server) newLoginClient(login environment.Login) Client {
+	return Client{Login: login, t: s.t, baseURL: s.URL}
 }
 
 // SignIn returns a client with a new session for email.
@@ -45,7 +56,7 @@ func (s *Server) SignIn(email string) Client {
 	s.t.Helper()
 	login, err := s.Environment.SignIn(s.t.Context(), environment.Person{Email: email})
 	require.NoError(s.t, err)
-	return Client{Login: login, server: s}
+	return s.newLoginClient(login)
 }
 
 // WithHeader returns a copy of the client that also sends a header.
@@ -71,16 +82,26 @@ func (c Client) Delete(path string) Response          { return c.Do(http.MethodD
 
 // Do sends one request. body is nil, a RawBody, or a value to encode as JSON.
 func (c Client) Do(method, path string, body any) Response {
-	t := c.server.t
-	t.Helper()
+	c.t.Helper()
+	response, err := c.Send(c.t.Context(), method, path, body)
+	require.NoError(c.t, err)
+	return response
+}
+
+// Send is Do for a request whose connection may fail.
+func (c Client) Send(ctx context.Context, method, path string, body any) (Response, error) {
 	raw, isRaw := body.(RawBody)
 	if !isRaw && body != nil {
 		content, err := json.Marshal(body)
-		require.NoError(t, err)
+		if err != nil {
+			return Response{}, err
+		}
 		raw = RawBody{ContentType: "application/json", Content: content}
 	}
-	request, err := http.NewRequestWithContext(t.Context(), method, c.server.URL+path, bytes.NewReader(raw.Content))
-	require.NoError(t, err)
+	request, err := http.NewRequestWithContext(ctx, method, c.baseURL+path, bytes.NewReader(raw.Content))
+	if err != nil {
+		return Response{}, err
+	}
 	request.Header.Set("Authorization", "Bearer "+c.Token)
 	request.Header.Set("Content-Type", raw.ContentType)
 	request.Header.Set("Idempotency-Key", uuid.NewString())
@@ -88,11 +109,12 @@ func (c Client) Do(method, path string, body any) Response {
 		request.Header[name] = values
 	}
 	response, err := http.DefaultClient.Do(request)
-	require.NoError(t, err)
+	if err != nil {
+		return Response{}, err
+	}
 	defer response.Body.Close()
 	content, err := io.ReadAll(response.Body)
-	require.NoError(t, err)
-	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: t}
+	return Response{Status: response.StatusCode, Header: response.Header, Body: content, t: c.t}, err
 }
 
 // RequireSuccess fails the test unless the status is 2xx.

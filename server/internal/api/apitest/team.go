@@ -33,7 +33,7 @@ func (s *Server) CreateTeam() Team {
 	require.NoError(s.t, err)
 	return Team{
 		Server: s, WorkspaceID: logins[0].WorkspaceID, Account: account,
-		Owner: Client{Login: logins[0], server: s}, Member: Client{Login: logins[1], server: s},
+		Owner: s.newLoginClient(logins[0]), Member: s.newLoginClient(logins[1]),
 	}
 }
 
