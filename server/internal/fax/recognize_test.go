@@ -86,3 +86,12 @@ func TestRecognitionLeavesAMemberRotation(t *testing.T) {
 
 	require.Equal(t, []openapi.PageRotation{{PageNumber: 1, Degrees: 0}}, team.GetFax(fax.ID).PageRotations)
 }
+
+func TestSentFaxIsFoundByTheWordsOnItsPages(t *testing.T) {
+	team := sendingTeam{startRecognizingTeam(t), t}
+	sent := team.send(apitest.Fields{"toNumber": recipientNumber, "coverText": "The radiology report is attached."})
+
+	waitUntilRecognized(t, team.Team, sent, 1)
+
+	require.Equal(t, collectFaxIDs(sent), searchFaxIDs(team.Owner, "radiology"))
+}
