@@ -6,7 +6,14 @@ import { addContentSecurityPolicy, type WebViewProps } from '../../src/services'
 const BRIDGE_SCRIPT =
   '<script>window.ReactNativeWebView={postMessage:message=>parent.postMessage(message,"*")}</script>';
 
-const FRAME_STYLE = { position: 'absolute', width: '100%', height: '100%', border: 0 } as const;
+// A frame is transparent only when its colour scheme equals its document's.
+const FRAME_STYLE = {
+  position: 'absolute',
+  width: '100%',
+  height: '100%',
+  border: 0,
+  colorScheme: 'light',
+} as const;
 
 export function IframeWebView({
   html,

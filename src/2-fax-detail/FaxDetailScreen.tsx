@@ -9,7 +9,8 @@ export function FaxDetailScreen({ route, navigation }: ScreenProps<'FaxDetail'>)
     <FaxDetail
       {...route.params}
       width={width}
-      onClose={() => navigation.goBack()}
+      // A slow deletion may finish after the user has left.
+      onClose={() => navigation.isFocused() && navigation.goBack()}
       onOpenFax={faxId => navigation.push('FaxDetail', { faxId })}
     />
   );

@@ -1,21 +1,21 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Fax } from '../api';
-import { Fill } from '../components/Fill';
 import { IconButton } from '../components/IconButton';
 import { Screen } from '../components/screen/Screen';
-import { useBottomInset } from '../components/screen/useBottomInset';
 import { usePickOption } from '../components/sheet/usePickOption';
-import { Stack } from '../components/Stack';
 import { getPageRotation } from '../components/useFaxImage';
 import { PageViewer } from '../components/viewer/PageViewer';
 import { rotatePage, updateFax, useAppDispatch } from '../store';
 import { formatDayAndTime } from '../utils/dates';
 import { ActionList, QuickActions, ReplyButtons } from './ActionButtons';
+import { NoteSheet } from './NoteSheet';
 import { OutboundStatus } from './OutboundStatus';
 import { SenderCard } from './SenderCard';
+import { SenderSheet } from './SenderSheet';
 import { Timeline } from './Timeline';
+import { TwoColumns } from './TwoColumns';
 import { useDetailActions } from './useDetailActions';
 
 export interface LoadedFaxProps {
@@ -29,27 +29,10 @@ export interface LoadedFaxProps {
 }
 
 const MIN_TWO_COLUMN_WIDTH = 640;
-const PAGE_ASPECT_RATIO = 8.5 / 11;
-
-const Columns = styled(Fill)`
-  flex-direction: row;
-  gap: 16px;
-  padding: 0px ${({ theme }) => theme.gutter}px;
-`;
-
-const PageColumn = styled(Fill)<{ $bottomInset: number }>`
-  align-items: center;
-  padding-bottom: ${({ $bottomInset }) => $bottomInset + 16}px;
-`;
-
-const SideColumn = styled.View`
-  width: 38%;
-  max-width: 320px;
-`;
-
-const SideContent = styled(Stack)<{ $bottomInset: number }>`
-  padding-bottom: ${({ $bottomInset }) => $bottomInset + 16}px;
-`;
+/** A phone on its side keeps one column, where the page is wide enough to read. */
+const MIN_TWO_COLUMN_HEIGHT = 500;
+/** A letter page, with room for the viewer's controls below it. */
+const PAGE_ASPECT_RATIO = 8.5 / 12;
 
 const PageFrame = styled.View`
   width: 100%;
@@ -79,8 +62,11 @@ export function LoadedFax({
 }: LoadedFaxProps): ReactElement {
   const dispatch = useAppDispatch();
   const pickOption = usePickOption();
-  const bottomInset = useBottomInset();
-  const { fontScale } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
+  const hasTwoColumns =
+    width / fontScale >= MIN_TWO_COLUMN_WIDTH && height >= MIN_TWO_COLUMN_HEIGHT;
+  const [openSheet, setOpenSheet] = useState<'note' | 'sender'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
   const [requestedPageNumber, setPageNumber] = useState(initialPageNumber);
   const pageCount = Math.max(1, fax.pages);
   const pageNumber = Math.min(requestedPageNumber, pageCount);
@@ -111,11 +97,7 @@ export function LoadedFax({
   } as const;
   const summary = (
     <>
-      <SenderCard
-        fax={fax}
-        isNarrow={width / fontScale >= MIN_TWO_COLUMN_WIDTH}
-        onOpenFax={onOpenFax}
-      />
+      <SenderCard fax={fax} isNarrow={hasTwoColumns} onPress={() => setOpenSheet('sender')} />
       {!isInbound && <OutboundStatus fax={fax} />}
     </>
   );
@@ -132,32 +114,32 @@ export function LoadedFax({
       />
     </PageFrame>
   );
+  const timeline = <Timeline fax={fax} onAddNote={() => setOpenSheet('note')} />;
 
-  if (width / fontScale < MIN_TWO_COLUMN_WIDTH) {
-    return (
-      <Screen {...header} footer={actions.replies && <ReplyButtons {...actions.replies} />}>
-        {summary}
-        {page}
-        <QuickActions actions={actions.quick} />
-        <Timeline fax={fax} />
-      </Screen>
-    );
-  }
+  // The sheets are outside the layout, so that rotating a tablet keeps their typed text.
   return (
-    <Screen {...header} isScrollable={false}>
-      <Columns>
-        <PageColumn $bottomInset={bottomInset}>{page}</PageColumn>
-        <SideColumn>
-          <ScrollView keyboardShouldPersistTaps="handled">
-            <SideContent $bottomInset={bottomInset}>
-              {summary}
-              {actions.replies && <ReplyButtons isStacked {...actions.replies} />}
-              <ActionList actions={actions.sidebar} />
-              <Timeline fax={fax} />
-            </SideContent>
-          </ScrollView>
-        </SideColumn>
-      </Columns>
-    </Screen>
+    <>
+      {hasTwoColumns ? (
+        <Screen {...header} isScrollable={false}>
+          <TwoColumns page={page}>
+            {summary}
+            {actions.replies && <ReplyButtons isStacked {...actions.replies} />}
+            <ActionList actions={actions.sidebar} />
+            {timeline}
+          </TwoColumns>
+        </Screen>
+      ) : (
+        <Screen {...header} footer={actions.replies && <ReplyButtons {...actions.replies} />}>
+          {summary}
+          {page}
+          <QuickActions actions={actions.quick} />
+          {timeline}
+        </Screen>
+      )}
+      {openSheet === 'note' && <NoteSheet faxId={fax.id} onClose={closeSheet} />}
+      {openSheet === 'sender' && (
+        <SenderSheet fax={fax} onClose={closeSheet} onOpenFax={onOpenFax} />
+      )}
+    </>
   );
 }

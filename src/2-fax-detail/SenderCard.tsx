@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import { useCurrentMember, useMemberName, type Fax } from '../api';
 import { Avatar } from '../components/Avatar';
@@ -15,13 +15,12 @@ import { TouchableCard } from '../components/TouchableCard';
 import { useReplyingLabel } from '../components/useReplyingLabel';
 import { useIsCompact } from '../theme/useIsCompact';
 import { getFirstName, joinDetails } from '../utils/text';
-import { SenderSheet } from './SenderSheet';
 
 interface SenderCardProps {
   fax: Fax;
   /** The card is in a side column, with no room for the avatar. */
   isNarrow: boolean;
-  onOpenFax(faxId: string): void;
+  onPress(): void;
 }
 
 const Name = styled(Text)`
@@ -58,11 +57,10 @@ function useStateChips(fax: Fax): ChipProps[] {
 }
 
 /** The other party and the fax's state. A known sender's card opens their details. */
-export function SenderCard({ fax, isNarrow, onOpenFax }: SenderCardProps): ReactElement {
+export function SenderCard({ fax, isNarrow, onPress }: SenderCardProps): ReactElement {
   const party = useParty(fax.remoteNumber, fax);
   const chips = useStateChips(fax);
   const isCompact = useIsCompact() || isNarrow;
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasDetails = fax.direction === 'in' && party.source !== 'unknown';
   const isUnnamed = party.source === 'number';
 
@@ -115,22 +113,12 @@ export function SenderCard({ fax, isNarrow, onOpenFax }: SenderCardProps): React
     return <Card testID="sender-card">{content}</Card>;
   }
   return (
-    <>
-      <TouchableCard
-        testID="sender-card"
-        accessibilityHint="Shows this sender's details and other faxes"
-        onPress={() => setIsSheetOpen(true)}
-      >
-        {content}
-      </TouchableCard>
-      {isSheetOpen && (
-        <SenderSheet
-          fax={fax}
-          party={party}
-          onClose={() => setIsSheetOpen(false)}
-          onOpenFax={onOpenFax}
-        />
-      )}
-    </>
+    <TouchableCard
+      testID="sender-card"
+      accessibilityHint="Shows this sender's details and other faxes"
+      onPress={() => onPress()}
+    >
+      {content}
+    </TouchableCard>
   );
 }

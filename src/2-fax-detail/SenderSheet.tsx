@@ -1,23 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useSenders, type Fax } from '../api';
-import type { Party } from '../components/contacts/party';
+import { useParty } from '../components/contacts/useParty';
 import { GroupRow } from '../components/GroupRow';
 import { Sheet } from '../components/sheet/Sheet';
 import { Text } from '../components/Text';
 import { formatPhoneNumber } from '../utils/phoneNumbers';
-import { joinDetails } from '../utils/text';
+import { capitalizeText, joinDetails } from '../utils/text';
 import { OtherFaxes } from './OtherFaxes';
 import { SenderFormSheet } from './SenderFormSheet';
 
 interface SenderSheetProps {
   fax: Fax;
-  party: Party;
   onClose(): void;
   onOpenFax(faxId: string): void;
 }
 
-export function SenderSheet({ fax, party, onClose, onOpenFax }: SenderSheetProps): ReactElement {
+export function SenderSheet({ fax, onClose, onOpenFax }: SenderSheetProps): ReactElement {
+  const party = useParty(fax.remoteNumber, fax);
   const sender = useSenders().data?.find(({ number }) => number === fax.remoteNumber);
   const [isEditing, setIsEditing] = useState(false);
   if (isEditing) {
@@ -50,7 +50,7 @@ export function SenderSheet({ fax, party, onClose, onOpenFax }: SenderSheetProps
             key={number}
             icon="call-outline"
             label={formatPhoneNumber(number)}
-            value={label.charAt(0).toUpperCase() + label.slice(1)}
+            value={capitalizeText(label)}
           />
         ))}
         <GroupRow

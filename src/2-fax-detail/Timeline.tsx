@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { useCurrentMember, type Fax } from '../api';
@@ -13,7 +13,6 @@ import { useFaxTimeline } from '../store';
 import { formatDayAndTime } from '../utils/dates';
 import { joinDetails } from '../utils/text';
 import { ListProgress } from './ListProgress';
-import { NoteSheet } from './NoteSheet';
 
 const TitleRow = styled(Row)`
   justify-content: space-between;
@@ -25,23 +24,17 @@ const NoteCard = styled(Card)`
 `;
 
 /** A fax's events and the team's notes, newest first. */
-export function Timeline({ fax }: { fax: Fax }): ReactElement {
+export function Timeline({ fax, onAddNote }: { fax: Fax; onAddNote(): void }): ReactElement {
   const timeline = useFaxTimeline(fax.id);
   const party = useParty(fax.remoteNumber, fax).displayName;
   const memberId = useCurrentMember()?.id;
-  const [isWritingNote, setIsWritingNote] = useState(false);
   return (
     <View testID="timeline">
       <TitleRow $wrap>
         <Text variant="sectionTitle" role="heading" aria-level={2}>
           Timeline
         </Text>
-        <Button
-          variant="text"
-          icon="add"
-          label="Add a note"
-          onPress={() => setIsWritingNote(true)}
-        />
+        <Button variant="text" icon="add" label="Add a note" onPress={() => onAddNote()} />
       </TitleRow>
       {timeline.items.map(event => {
         const { detail, ...row } = describeTimelineEvent(event, { party, memberId });
@@ -59,7 +52,6 @@ export function Timeline({ fax }: { fax: Fax }): ReactElement {
         );
       })}
       <ListProgress list={timeline} />
-      {isWritingNote && <NoteSheet faxId={fax.id} onClose={() => setIsWritingNote(false)} />}
     </View>
   );
 }

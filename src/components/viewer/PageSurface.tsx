@@ -20,8 +20,10 @@ interface PageSurfaceProps {
   isFullScreen?: boolean;
 }
 
+// The padding keeps the controls off the page's last lines, where a form is signed.
 const Frame = styled(Fill)<{ $isFullScreen: boolean }>`
   overflow: hidden;
+  padding-bottom: ${({ $isFullScreen }) => ($isFullScreen ? 60 : 40)}px;
   border-radius: ${({ $isFullScreen }) => ($isFullScreen ? 0 : 4)}px;
   background-color: ${({ theme, $isFullScreen }) => theme.colors[$isFullScreen ? 'background' : 'paper']};
 `;
