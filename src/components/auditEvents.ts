@@ -1,6 +1,6 @@
 import type { AuditEvent, ReplyMethod } from '../api';
 import type { ColorName } from '../theme/colors';
-import { getFirstName } from '../utils/text';
+import { capitalizeText, getFirstName } from '../utils/text';
 import { EVENT_STYLES, type EventValues } from './auditEventStyles';
 import { CATEGORY_LABELS } from './FaxChips';
 import type { IconName } from './Icon';
@@ -39,10 +39,6 @@ function getEventValues(event: AuditEvent, { party, memberId }: EventContext): E
     method: event.method ?? 'fax',
     category: CATEGORY_LABELS[event.category ?? 'NoAction'],
   };
-}
-
-function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
 /** "Dana opened a fax from Imani Okafor", for a list that mixes faxes. */

@@ -5,6 +5,7 @@ import { logReply, startReplyPrompt, useAppDispatch, type ReplyPrompt } from '..
 import { formatDayAndMonth } from '../utils/dates';
 import { formatPhoneNumber } from '../utils/phoneNumbers';
 import { fillTemplate } from '../utils/templates';
+import { capitalizeText } from '../utils/text';
 import { useContacts } from './contacts/ContactsProvider';
 import type { Party } from './contacts/party';
 import { createPlaceholderValues } from './contacts/placeholderValues';
@@ -83,7 +84,7 @@ export function useCallAndTextReply(): CallAndTextReply {
       const options = candidates.map(({ number, label }) => ({
         value: number,
         label: formatPhoneNumber(number),
-        caption: label.charAt(0).toUpperCase() + label.slice(1),
+        caption: capitalizeText(label),
         icon: method === 'phone' ? ('call-outline' as const) : ('chatbubble-outline' as const),
       }));
       return pickOption({ title, options });

@@ -64,3 +64,7 @@ export function normalizeSearchText(text: string): string {
 export function getFirstName(name: string): string {
   return name.trim().replace(/\s.*/s, '');
 }
+
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
