@@ -6,6 +6,7 @@ export type { OutboundForm } from './outboundForm';
 export * from './resources/account';
 export * from './resources/activity';
 export * from './resources/bulletins';
+export * from './resources/device';
 export * from './resources/faxes';
 export * from './resources/members';
 export * from './resources/outboundFaxes';

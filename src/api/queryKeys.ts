@@ -12,6 +12,7 @@ export const queryKeys = {
   bulletins: ['bulletins'],
   supportMessages: ['supportMessages'],
   recentRecipients: ['recentRecipients'],
+  deviceRegistration: ['deviceRegistration'],
   syncStatus: ['syncStatus'],
   syncStart: ['syncStart'],
   faxCache: ['faxCache'],

@@ -6,13 +6,15 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { SentScreen } from '../4-sent/SentScreen';
+import { ActivityScreen } from '../5-activity/ActivityScreen';
+import { BulletinsScreen } from '../6-bulletins/BulletinsScreen';
+import { SettingsScreen } from '../7-settings/SettingsScreen';
 import { useBulletins } from '../api';
 import { useFaxCounts, useIsSelecting } from '../store';
 import type { TabParamList } from '../utils/routes';
 import { formatBadgeCount } from '../utils/text';
 import { InboxTab } from './InboxTab';
 import { TabIcon, type TabIconName } from './TabIcon';
-import { TitleOnlyScreen } from './TitleOnlyScreen';
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -65,17 +67,17 @@ export function TabNavigator(): ReactElement {
       />
       <Tab.Screen
         name="Activity"
-        component={TitleOnlyScreen}
+        component={ActivityScreen}
         options={createTabOptions('Activity', 'time')}
       />
       <Tab.Screen
         name="Bulletins"
-        component={TitleOnlyScreen}
+        component={BulletinsScreen}
         options={createTabOptions('Bulletins', 'megaphone', unreadCount, 'unread')}
       />
       <Tab.Screen
         name="SettingsTab"
-        component={TitleOnlyScreen}
+        component={SettingsScreen}
         options={createTabOptions('Settings', 'settings')}
       />
     </Tab.Navigator>

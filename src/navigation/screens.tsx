@@ -11,9 +11,24 @@ import { BulkProgressScreen } from '../3-compose/bulk/BulkProgress';
 import { BulkReplyScreen } from '../3-compose/bulk/BulkReplyScreen';
 import { ComposeScreen } from '../3-compose/ComposeScreen';
 import { OutboundPreviewScreen } from '../3-compose/OutboundPreviewScreen';
+import { BulletinScreen } from '../6-bulletins/BulletinScreen';
+import { AboutScreen } from '../7-settings/AboutScreen';
+import { CloseWorkspaceScreen } from '../7-settings/account/CloseWorkspaceScreen';
+import { DisplayNameScreen } from '../7-settings/account/DisplayNameScreen';
+import { TimeZoneScreen } from '../7-settings/account/TimeZoneScreen';
+import { WorkspaceNameScreen } from '../7-settings/account/WorkspaceNameScreen';
+import { FavouriteCountriesScreen } from '../7-settings/FavouriteCountriesScreen';
+import { CredentialsScreen } from '../7-settings/faxAccount/CredentialsScreen';
+import { FaxAccountScreen } from '../7-settings/faxAccount/FaxAccountScreen';
+import { SettingsScreen } from '../7-settings/SettingsScreen';
+import { ProtectedSendersScreen } from '../7-settings/spam/ProtectedSendersScreen';
+import { SpamNumbersScreen } from '../7-settings/spam/SpamNumbersScreen';
+import { SupportScreen } from '../7-settings/support/SupportScreen';
+import { SwipeActionsScreen } from '../7-settings/swipeActions/SwipeActionsScreen';
+import { TeamScreen } from '../7-settings/team/TeamScreen';
+import { CoverSheetScreen, TextTemplateScreen } from '../7-settings/templates/TemplateScreens';
 import type { RootStackParamList } from '../utils/routes';
 import { TabNavigator } from './TabNavigator';
-import { TitleOnlyScreen } from './TitleOnlyScreen';
 
 export const RootStack = createNativeStackNavigator<RootStackParamList>();
 
@@ -56,12 +71,28 @@ export const FAX_SCREENS = (
     <Screen name="BulkProgress" component={BulkProgressScreen} options={SLIDE_UP} />
 
     {/* Bulletins */}
+    <Screen name="Bulletin" component={BulletinScreen} />
   </>
 );
 
 /** These stay reachable from the Paywall. */
 export const SETTINGS_SCREENS = (
   <>
-    <Screen name="Settings" component={TitleOnlyScreen} />
+    <Screen name="Settings" component={SettingsScreen} />
+    <Screen name="Team" component={TeamScreen} />
+    <Screen name="FaxAccount" component={FaxAccountScreen} />
+    <Screen name="Credentials" component={CredentialsScreen} />
+    <Screen name="SwipeActions" component={SwipeActionsScreen} />
+    <Screen name="CoverSheet" component={CoverSheetScreen} />
+    <Screen name="TextTemplate" component={TextTemplateScreen} />
+    <Screen name="FavouriteCountries" component={FavouriteCountriesScreen} />
+    <Screen name="SpamNumbers" component={SpamNumbersScreen} />
+    <Screen name="ProtectedSenders" component={ProtectedSendersScreen} />
+    <Screen name="DisplayName" component={DisplayNameScreen} />
+    <Screen name="WorkspaceName" component={WorkspaceNameScreen} />
+    <Screen name="TimeZone" component={TimeZoneScreen} />
+    <Screen name="CloseWorkspace" component={CloseWorkspaceScreen} />
+    <Screen name="Support" component={SupportScreen} />
+    <Screen name="About" component={AboutScreen} />
   </>
 );

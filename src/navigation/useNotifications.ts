@@ -1,8 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useProfile, useSettings } from '../api';
-import { callApi } from '../api/client';
-import { registerDevice } from '../api/generated';
+import { useProfile, usePushStatus, useSettings } from '../api';
 import { faxArrivals } from '../api/sync/syncChanges';
 import { useServices } from '../services';
 import { formatPageCount } from '../utils/text';
@@ -18,21 +15,7 @@ export function useNotifications(): void {
   const { push } = useServices();
   const isEnabled = useSettings().data?.notificationsEnabled ?? false;
   const hasGateway = useProfile().data?.isPushAvailable ?? true;
-
-  // As a query it runs again on reconnecting and on returning from the system's settings.
-  const { data: status } = useQuery({
-    queryKey: ['deviceRegistration'],
-    enabled: isEnabled,
-    staleTime: query => (query.state.data === 'registered' ? Infinity : 0),
-    async queryFn() {
-      const registration = await push.register();
-      if (registration.status === 'registered') {
-        const { token, platform } = registration;
-        await callApi(() => registerDevice({ body: { token, platform } }));
-      }
-      return registration.status;
-    },
-  });
+  const status = usePushStatus();
 
   const shouldNotifyLocally = isEnabled && (!hasGateway || status === 'unavailable');
   useEffect(() => {

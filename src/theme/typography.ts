@@ -21,6 +21,8 @@ export const TYPOGRAPHY = {
   button: { fontFamily: FONTS.serif, fontSize: 20, lineHeight: 26, color: 'text' },
   sectionTitle: { fontFamily: FONTS.serif, fontSize: 18, lineHeight: 22, color: 'accent' },
   fieldLabel: { fontFamily: FONTS.serif, fontSize: 17, lineHeight: 22, color: 'textMuted' },
+  articleLead: { fontFamily: FONTS.serif, fontSize: 21, lineHeight: 29, color: 'text' },
+  article: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 26, color: 'textSecondary' },
   input: { fontFamily: FONTS.regular, fontSize: 17, lineHeight: 22, color: 'text' },
   headerAction: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22, color: 'accent' },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 20, color: 'text' },

@@ -34,12 +34,27 @@ export type RootStackParamList = {
   BulkReply: { faxIds: string[] };
   BulkProgress: { batchId: string };
 
+  // Bulletins
+  Bulletin: { bulletinId: string };
+
   // Account
   Paywall: undefined;
   /** The Settings tab's screen as a card, for when there are no tabs. */
   Settings: undefined;
   Team: undefined;
   Credentials: undefined;
+  FaxAccount: undefined;
+  SwipeActions: undefined;
+  CoverSheet: undefined;
+  TextTemplate: undefined;
+  FavouriteCountries: undefined;
+  SpamNumbers: undefined;
+  ProtectedSenders: undefined;
+  DisplayName: undefined;
+  WorkspaceName: undefined;
+  TimeZone: undefined;
+  CloseWorkspace: undefined;
+  About: undefined;
   Support: { topic?: 'support' | 'sales' } | undefined;
 };
 

@@ -1,7 +1,7 @@
 import { queryOptions, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { callApi, callPublicApi } from '../client';
 import * as sdk from '../generated';
-import type { Account, AccountUpdate, DeviceRegistration, Member, Profile } from '../generated';
+import type { Account, AccountUpdate, Member, Profile } from '../generated';
 import { useApiMutation, type Mutation } from '../hooks';
 import { queryKeys } from '../queryKeys';
 
@@ -45,8 +45,4 @@ export function useUpdateAccount(): Mutation<AccountUpdate, Profile> {
     resultKey: queryKeys.profile,
     staleKeys: [queryKeys.members],
   });
-}
-
-export function useRegisterDevice(): Mutation<DeviceRegistration> {
-  return useApiMutation(body => sdk.registerDevice({ body }));
 }

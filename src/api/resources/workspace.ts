@@ -41,8 +41,16 @@ export function useCloseWorkspace(): Mutation {
   return useApiMutation(() => sdk.closeWorkspace(), { staleKeys: [queryKeys.profile] });
 }
 
+/** Also removes the credentials from this device's keychain, because only the owner holds them. */
 export function useTransferOwnership(): Mutation<string> {
-  return useApiMutation(memberId => sdk.transferOwnership({ body: { memberId } }), {
-    staleKeys: [queryKeys.profile, queryKeys.members, queryKeys.subscription],
-  });
+  const { secureStorage } = useServices();
+
+  return useApiMutation(
+    async memberId => {
+      const response = await sdk.transferOwnership({ body: { memberId } });
+      await Promise.allSettled([secureStorage.removeItem('credentials')]);
+      return response;
+    },
+    { staleKeys: [queryKeys.profile, queryKeys.members, queryKeys.subscription] },
+  );
 }

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { useCurrentAccount, useIsOwner, type Workspace } from '../../api';
+import { GroupRow } from '../../components/GroupRow';
+import { RowGroup } from '../../components/RowGroup';
+import { useConfirm } from '../../components/sheet/useConfirm';
+import { Stack } from '../../components/Stack';
+import { useConfirmSignOut } from '../../components/useConfirmSignOut';
+import { useDeleteAccount } from '../../store';
+import { reportOutcome } from '../shared/reportOutcome';
+import { useConfirmDeparture } from '../shared/useConfirmDeparture';
+
+const Container = styled(Stack)`
+  padding-top: 16px;
+`;
+
+export function ExitSection({ workspace }: { workspace: Workspace }): ReactElement {
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const email = useCurrentAccount()?.email;
+  const confirm = useConfirm();
+  const confirmSignOut = useConfirmSignOut();
+  const confirmDeparture = useConfirmDeparture();
+  const deleteAccount = useDeleteAccount();
+
+  async function explainOwnerDeletion(): Promise<void> {
+    const shouldOpenTeam = await confirm({
+      title: 'Your team needs an owner',
+      message:
+        'Make a teammate the owner, or close the workspace. You can then delete your account.',
+      confirmLabel: 'Choose a new owner',
+    });
+    if (shouldOpenTeam) {
+      navigation.navigate('Team');
+    }
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmDeparture({
+      title: 'Delete your account?',
+      message: `You'll leave ${workspace.name}, and your account will be erased for good. The team keeps its faxes and activity.`,
+      confirmLabel: 'Delete account',
+    });
+    if (isConfirmed) {
+      await reportOutcome(deleteAccount.mutateAsync());
+    }
+  }
+
+  return (
+    <Container $gap={16}>
+      <RowGroup>
+        <GroupRow
+          icon="log-out-outline"
+          label="Sign out"
+          caption={email}
+          hasChevron={false}
+          onPress={confirmSignOut}
+        />
+      </RowGroup>
+      <RowGroup>
+        {isOwner && (
+          <GroupRow
+            isDestructive
+            icon="close-circle-outline"
+            label="Close workspace"
+            onPress={() => navigation.navigate('CloseWorkspace')}
+          />
+        )}
+        <GroupRow
+          isDestructive
+          icon="trash-outline"
+          label="Delete account"
+          hasChevron={false}
+          isDisabled={deleteAccount.isPending}
+          onPress={isOwner ? explainOwnerDeletion : confirmDeletion}
+        />
+      </RowGroup>
+    </Container>
+  );
+}
