@@ -31,7 +31,7 @@ function DeletedFaxCard({ entry }: { entry: DeletedFaxLog }): ReactElement {
   const arrival = `${entry.direction === 'in' ? 'Received' : 'Sent'} ${formatDate(entry.receivedAt)}, ${formatTime(entry.receivedAt)}`;
 
   return (
-    <Card accessible>
+    <Card accessible testID="deleted-fax">
       <Stack $gap={2}>
         <TitleRow $wrap $gap={4}>
           <Title variant="rowTitle">{displayName}</Title>

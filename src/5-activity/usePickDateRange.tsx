@@ -3,6 +3,7 @@ import { usePickOption } from '../components/sheet/usePickOption';
 import { listPresetRanges, type DateRange } from './dateRange';
 import { DateRangeSheet } from './DateRangeSheet';
 
+type Preset = { label: string; range: DateRange | undefined };
 type PickDateRange = (currentRange: DateRange | undefined) => Promise<DateRange | undefined>;
 
 /** Returns a function that resolves with the new range, or `currentRange` when it is dismissed. */
@@ -11,11 +12,11 @@ export function usePickDateRange(): PickDateRange {
   const showDialog = useShowDialog();
 
   return async currentRange => {
-    const presets = [{ label: 'Any time', range: undefined }, ...listPresetRanges()];
+    const presets: Preset[] = [{ label: 'Any time', range: undefined }, ...listPresetRanges()];
     const currentPreset = presets.find(
       ({ range }) => JSON.stringify(range) === JSON.stringify(currentRange),
     );
-    const choice = await pickOption({
+    const choice = await pickOption<Preset | 'custom'>({
       title: 'Dates',
       options: [
         ...presets.map(preset => ({ value: preset, label: preset.label })),
