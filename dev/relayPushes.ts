@@ -1,11 +1,16 @@
 import type { PushService } from '../src/services';
 import type { DevApi } from './devApi';
-import type { FakeControls } from './fakes';
+import type { DeviceStore } from './fakes/deviceState';
+import type { PushControls } from './fakes/fakePush';
 
 const POLL_INTERVAL_MS = 1500;
 
 /** Stands in for APNs and FCM: delivers what the dev server's gateway caught for this device. */
-export function relayPushes(devApi: DevApi, push: PushService, controls: FakeControls): void {
+export function relayPushes(
+  devApi: DevApi,
+  push: PushService,
+  controls: PushControls & DeviceStore,
+): void {
   let relayedCount = 0;
 
   async function relayNewPushes(): Promise<void> {

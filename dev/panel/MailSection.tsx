@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../src/components/Button';
 import { GroupRow } from '../../src/components/GroupRow';
 import { RowGroup } from '../../src/components/RowGroup';
@@ -11,9 +11,16 @@ const MAX_MAIL_COUNT = 3;
 
 function MailRow({ mail }: { mail: CaughtMail }): ReactElement {
   const { openLink } = usePanel();
+  const [isExpanded, setIsExpanded] = useState(false);
   const signIn = parseSignInMail(mail);
   if (signIn === null) {
-    return <GroupRow label={mail.subject} caption={`To ${mail.to}\n${mail.text.trim()}`} />;
+    return (
+      <GroupRow
+        label={mail.subject}
+        caption={`To ${mail.to}${isExpanded ? `\n\n${mail.text.trim()}` : ''}`}
+        onPress={() => setIsExpanded(!isExpanded)}
+      />
+    );
   }
   return (
     <GroupRow

@@ -11,7 +11,7 @@ export const POLL_INTERVAL_MS = 2000;
 export interface PanelTarget {
   apiUrl: string;
   secureStorage: SecureStorageService;
-  controls: FakeControls;
+  controls: Omit<FakeControls, 'openLink'>;
   /** False on a phone, where only billing and push are fakes. */
   hasFakeDevice: boolean;
   openLink(url: string): void;

@@ -73,5 +73,5 @@ const styles = StyleSheet.create({
     borderRadius: 32,
     backgroundColor: '#141414',
   },
-  panel: { width: 380, height: '100%', maxHeight: 868, overflow: 'hidden', borderRadius: 12 },
+  panel: { width: 400, height: '100%', maxHeight: 868, overflow: 'hidden', borderRadius: 12 },
 });

@@ -43,6 +43,11 @@ export class AppDriver {
     await expect(this.getTab('Inbox')).toBeVisible();
   }
 
+  /** Resolves when a held poll returns, by which time the app has finished its start-up calls. */
+  async waitForIdleSync(): Promise<void> {
+    await this.page.waitForResponse(response => response.url().includes('timeoutSeconds=5'));
+  }
+
   getButton(name: string | RegExp): Locator {
     return this.page.getByRole('button', { name, exact: true });
   }

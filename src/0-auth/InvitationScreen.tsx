@@ -64,6 +64,12 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
     onDismiss: navigation.canGoBack() ? navigation.goBack : undefined,
     actions: <HeaderButton label="Sign out" onPress={confirmSignOut} />,
   };
+  const removalBanner = formerWorkspaceName !== undefined && (
+    <Banner
+      icon="information-circle-outline"
+      message={`You're no longer a member of ${formerWorkspaceName}, so its faxes were removed from this device.`}
+    />
+  );
 
   if (invitation === undefined) {
     return (
@@ -79,12 +85,7 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
           </>
         }
       >
-        {formerWorkspaceName !== undefined && (
-          <Banner
-            icon="information-circle-outline"
-            message={`You're no longer a member of ${formerWorkspaceName}, so its faxes were removed from this device.`}
-          />
-        )}
+        {removalBanner}
         <Button
           variant="outlined"
           label="Connect my own fax account"
@@ -105,6 +106,7 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
         </>
       }
     >
+      {removalBanner}
       <InvitationButtons key={invitation.id} invitation={invitation} />
       {otherInvitations.length > 0 && (
         <Text variant="caption" align="center">

@@ -26,7 +26,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
 
   if (error?.isRefusal) {
     return (
-      <HeroScreen icon="link-outline" title="That link didn't work" message={error.message}>
+      <HeroScreen icon="link-outline" title="Link no longer works" message={error.message}>
         <Button
           label={signedInEmail ? 'Stay signed in' : 'Get a new link'}
           onPress={() => navigation.goBack()}

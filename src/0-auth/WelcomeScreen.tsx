@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { z } from 'zod';
 import { useRequestSignIn } from '../api';
@@ -14,14 +13,13 @@ import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { TrayIllustration } from '../components/TrayIllustration';
 import { useAppSelector } from '../store';
+import { useIsShort } from '../theme/useIsShort';
 import { emailSchema } from '../utils/formSchemas';
 import type { ScreenProps } from '../utils/routes';
 
 const SCHEMA = z.object({ email: emailSchema });
 
 const FIELDS = [{ name: 'email', type: 'email', label: 'Work e-mail' }] as const;
-
-const MIN_TALL_WINDOW_HEIGHT = 700;
 
 const Content = styled(Stack)`
   flex-grow: 1;
@@ -38,7 +36,7 @@ const Wordmark = styled(Text)`
 `;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isShort = useIsShort();
   const form = useZodForm(SCHEMA, { email: '' });
   const requestSignIn = useRequestSignIn();
   // Signing out clears the data's owner, and an expired session does not.
@@ -56,13 +54,17 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
   return (
     <Screen>
       <NarrowColumn>
-        <Content $gap={isTall ? 40 : 24}>
+        <Content $gap={isShort ? 24 : 40}>
           <Brand $gap={0}>
-            <TrayIllustration size={isTall ? 230 : 128} />
+            <TrayIllustration size={isShort ? 136 : 230} />
             <Wordmark variant="wordmark" role="heading" maxFontSizeMultiplier={1.1}>
               Faxroom
             </Wordmark>
-            <Text variant="button" color="textSecondary" align="center">
+            <Text
+              variant={isShort ? 'sectionTitle' : 'button'}
+              color="textSecondary"
+              align="center"
+            >
               Your team's fax line, in one inbox.
             </Text>
           </Brand>
@@ -84,7 +86,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
           </Stack>
         </Content>
         <Text variant="caption" align="center">
-          An independent app for the corporate cloud-fax account you already have.
+          An independent app for the corporate{'\n'}cloud-fax account you already have.
         </Text>
       </NarrowColumn>
     </Screen>

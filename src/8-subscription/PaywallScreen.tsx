@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { hasFaxAccess, useProfile, useSubscription } from '../api';
 import { Banner } from '../components/Banner';
 import { NarrowColumn } from '../components/screen/HeroScreen';
+import { HeroTitle } from '../components/screen/HeroTitle';
 import { Screen } from '../components/screen/Screen';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { TrayIllustration } from '../components/TrayIllustration';
+import { useIsShort } from '../theme/useIsShort';
 import type { ScreenProps } from '../utils/routes';
 import { BenefitList } from './BenefitList';
 import { describeSubscription } from './describeSubscription';
 import { MemberActions, OwnerActions } from './PaywallActions';
-
-const MIN_TALL_WINDOW_HEIGHT = 740;
 
 const Column = styled(NarrowColumn)`
   justify-content: center;
@@ -28,7 +27,7 @@ const Summary = styled(Stack)`
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElement | null {
   const profile = useProfile().data;
   const billingState = useSubscription();
-  const isTall = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
+  const isShort = useIsShort();
   if (profile === undefined) {
     return null;
   }
@@ -49,14 +48,14 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>): ReactElem
       }
     >
       <Column $gap={24}>
-        <Summary $gap={4}>
-          <TrayIllustration size={isTall ? 166 : 88} />
-          <Text variant="screenTitle" role="heading" align="center" maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
-          <Text variant="secondary" align="center">
-            {message}
-          </Text>
+        <Summary $gap={12}>
+          <TrayIllustration size={isShort ? 80 : 166} />
+          <Stack $gap={4}>
+            <HeroTitle title={title} />
+            <Text variant="secondary" align="center">
+              {message}
+            </Text>
+          </Stack>
         </Summary>
         {isOwner && billingState.isError && (
           <Banner

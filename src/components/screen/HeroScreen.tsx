@@ -1,9 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useIsShort } from '../../theme/useIsShort';
 import { Circle } from '../Circle';
 import { Icon, type IconName } from '../Icon';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
+import { HeroTitle } from './HeroTitle';
 import { Screen } from './Screen';
 
 const MAX_COLUMN_WIDTH = 440;
@@ -19,8 +21,7 @@ export const NarrowColumn = styled(Stack)`
 
 const Column = styled(NarrowColumn)`
   justify-content: center;
-  padding-top: 16px;
-  padding-bottom: 48px;
+  padding-bottom: 32px;
 `;
 
 const IconCircle = styled(Circle)`
@@ -44,16 +45,15 @@ export function HeroScreen({
   children,
   ...header
 }: HeroScreenProps): ReactElement {
+  const isShort = useIsShort();
   return (
     <Screen {...header}>
       <Column $gap={24}>
         <Stack>
-          <IconCircle $size={96}>
-            <Icon name={icon} size={44} />
+          <IconCircle $size={isShort ? 64 : 96}>
+            <Icon name={icon} size={isShort ? 30 : 44} />
           </IconCircle>
-          <Text variant="screenTitle" role="heading" align="center" maxFontSizeMultiplier={1.4}>
-            {title}
-          </Text>
+          <HeroTitle title={title} />
           <Text color="textSecondary" align="center">
             {message}
           </Text>
