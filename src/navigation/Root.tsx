@@ -7,6 +7,7 @@ import { profileQuery } from '../api';
 import { DialogProvider } from '../components/sheet/DialogProvider';
 import { ToastProvider } from '../components/toast/ToastProvider';
 import { useIsSignedIn } from '../store';
+import { ErrorBoundary } from './ErrorBoundary';
 import { LaunchScreen } from './LaunchScreen';
 import { RootNavigator } from './RootNavigator';
 import { getStage } from './stage';
@@ -40,16 +41,18 @@ export function Root(): ReactElement {
       <ToastProvider>
         {/* The key discards every screen and open dialog of the previous account or stage. */}
         <DialogProvider key={`${profile?.account.id}/${stage}`}>
-          <RootNavigator
-            stage={stage}
-            initialState={
-              stage === 'noWorkspace' && isInvitationFirst
-                ? { routes: [{ name: 'Invitation', params: { formerWorkspaceName } }] }
-                : undefined
-            }
-            link={isGateShown ? null : link}
-            onLinkHandled={clearLink}
-          />
+          <ErrorBoundary>
+            <RootNavigator
+              stage={stage}
+              initialState={
+                stage === 'noWorkspace' && isInvitationFirst
+                  ? { routes: [{ name: 'Invitation', params: { formerWorkspaceName } }] }
+                  : undefined
+              }
+              link={isGateShown ? null : link}
+              onLinkHandled={clearLink}
+            />
+          </ErrorBoundary>{' '}
         </DialogProvider>
       </ToastProvider>
     </BiometricGate>
