@@ -22,7 +22,7 @@ const usage = `Usage:
   faxroom subscription set   -email OWNER -until YYYY-MM-DD [-product ID]
   faxroom keys rotate        re-encrypt stored data under the first of ENCRYPTION_KEYS
 
-Settings are environment variables: see docs/deployment.md.`
+Settings are environment variables, listed in docs/deployment.md`
 
 // process is what a command reads and writes.
 type process struct {
