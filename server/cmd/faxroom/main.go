@@ -60,7 +60,7 @@ func (p process) run(ctx context.Context, arguments []string) error {
 			return command(p, ctx, arguments[len(words):])
 		}
 	}
-	return errors.Join(parseFlags(&flag.FlagSet{}, arguments), errors.New(usage))
+	return errors.Join(parseFlags(&flag.FlagSet{}, arguments), fmt.Errorf("expected a command\n\n%s", usage))
 }
 
 // parseFlags refuses an argument that is not one of flags.
