@@ -2,7 +2,6 @@ package api
 
 import (
 	"context"
-	"log/slog"
 	"net/http"
 
 	"faxroom/server/internal/audit"
@@ -28,31 +27,25 @@ func (s *Server) ExportActivity(ctx context.Context, request openapi.ExportActiv
 	params := request.Params
 	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, Group: params.Group, ActorID: params.ActorID, From: params.From, To: params.To}
 	export, err := s.Faxes.ExportActivity(ctx, getActor(ctx), filter)
-	return csvResponse{export: export, logger: s.Logger}, err
+	return csvResponse(export), err
 }
 
 func (s *Server) ExportDeletedFaxes(ctx context.Context, request openapi.ExportDeletedFaxesRequestObject) (openapi.ExportDeletedFaxesResponseObject, error) {
 	params := request.Params
 	filter := audit.Filter{WorkspaceID: getActor(ctx).WorkspaceID, ActorID: params.ActorID, From: params.From, To: params.To}
 	export, err := s.Faxes.ExportDeletedLog(ctx, getActor(ctx), filter)
-	return csvResponse{export: export, logger: s.Logger}, err
+	return csvResponse(export), err
 }
 
-// csvResponse replaces the generated responses, which end a failed stream as if it were complete.
-type csvResponse struct {
-	export fax.Export
-	logger *slog.Logger
-}
+// csvResponse streams an export. The generated responses take a reader, which would need a goroutine.
+type csvResponse fax.Export
 
+// VisitExportActivityResponse leaves a failure to writeError, which breaks off a started response.
 func (r csvResponse) VisitExportActivityResponse(w http.ResponseWriter) error {
 	w.Header().Set("Content-Type", "text/csv; charset=utf-8")
-	w.Header().Set("Content-Disposition", formatAttachmentHeader(r.export.FileName))
-	if err := r.export.WriteCSV(w); err != nil {
-		r.logger.Warn("export aborted", "error", err)
-		// This closes the connection without the final chunk, so the client's download fails.
-		panic(http.ErrAbortHandler)
-	}
-	return nil
+	w.Header().Set("Content-Disposition", formatAttachmentHeader(r.FileName))
+	w.WriteHeader(http.StatusOK)
+	return r.WriteCSV(w)
 }
 
 func (r csvResponse) VisitExportDeletedFaxesResponse(w http.ResponseWriter) error {

@@ -83,6 +83,7 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 		PageCache: pageCache, PollInterval: settings.PollInterval, Recognizer: findRecognizer(settings, logger),
 	}
 	server.Faxes.RegisterJobs()
+	server.Metrics.MustRegister(newHeldSyncsMetric(server.Faxes.Versions))
 	server.Bulletins = &bulletin.Service{Pool: pool}
 	server.Support = &support.Service{Pool: pool, Jobs: jobs, Mail: mailSender, RecipientsByTopic: settings.SupportRecipients}
 	server.Support.RegisterJobs()

@@ -10,6 +10,8 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 	"github.com/prometheus/client_golang/prometheus/collectors"
 	"github.com/prometheus/client_golang/prometheus/promhttp"
+
+	"faxroom/server/internal/fax"
 )
 
 const scrapeTimeout = 5 * time.Second
@@ -37,6 +39,11 @@ func newMetricsRegistry(pool *pgxpool.Pool) *prometheus.Registry {
 	registry.MustRegister(
 		collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}), databaseCollector{pool})
 	return registry
+}
+
+func newHeldSyncsMetric(listener *fax.VersionListener) prometheus.Collector {
+	return prometheus.NewGaugeFunc(prometheus.GaugeOpts{Name: "faxroom_held_syncs", Help: "Sync requests that are waiting for a change."},
+		func() float64 { return float64(listener.CountWaiters()) })
 }
 
 // databaseCollector reads its values at each scrape.

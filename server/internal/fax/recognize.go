@@ -46,7 +46,12 @@ func (s *Service) recognizeText(ctx context.Context, recognition *river.Job[job.
 		return ignoreDeletedFax(err)
 	}
 	for _, pageNumber := range pageNumbers {
-		if err := s.recognizePage(ctx, fax, content, pageNumber); err != nil {
+		err := s.recognizePage(ctx, fax, content, pageNumber)
+		if err != nil && recognition.Attempt == recognition.MaxAttempts {
+			s.Logger.WarnContext(ctx, "page skipped by text recognition", "fax_id", fax.ID, "page_number", pageNumber, "error", err)
+			err = s.storePageText(ctx, fax, pageNumber, "")
+		}
+		if err != nil {
 			return ignoreDeletedFax(err)
 		}
 	}

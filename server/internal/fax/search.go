@@ -48,13 +48,13 @@ func (s *Service) searchFaxes(ctx context.Context, actor workspace.Actor, params
 	}
 	arguments := buildListArguments(actor, params, position)
 	arguments["query"] = tsQuery
-	faxIDs, err := s.findMatchingFaxIDs(ctx, getSearchScope(params), arguments)
-	if err != nil {
-		return nil, err
-	}
-	faxes, err := s.getExistingFaxes(ctx, faxIDs)
+	faxes, err := s.findMatchingFaxes(ctx, getSearchScope(params), arguments)
 	if err != nil || len(faxes) == 0 {
 		return faxes, err
+	}
+	faxIDs := make([]uuid.UUID, len(faxes))
+	for index, fax := range faxes {
+		faxIDs[index] = fax.ID
 	}
 	matches, err := s.findTextMatches(ctx, query, faxIDs)
 	for index, fax := range faxes {
@@ -76,17 +76,19 @@ func getSearchScope(params openapi.ListFaxesParams) string {
 	}
 }
 
-func (s *Service) findMatchingFaxIDs(ctx context.Context, scope string, arguments pgx.NamedArgs) (faxIDs []uuid.UUID, err error) {
+func (s *Service) findMatchingFaxes(ctx context.Context, scope string, arguments pgx.NamedArgs) (faxes []openapi.Fax, err error) {
 	for _, candidates := range searchCandidateSQL {
-		faxIDs, err = database.QueryColumn[uuid.UUID](ctx, s.Pool, `
-			SELECT fax_id FROM (`+candidates+` OFFSET 0) AS candidates
-			WHERE (SELECT `+scope+` FROM faxes WHERE id = fax_id)
-			ORDER BY received_at DESC, fax_id DESC`+keyset.LimitClause, arguments)
-		if err != nil || len(faxIDs) > keyset.PageSize {
+		faxes, err = database.QueryRows[openapi.Fax](ctx, s.Pool, selectFaxes+`
+			FROM faxes WHERE id = ANY(array(
+				SELECT fax_id FROM (`+candidates+` OFFSET 0) AS candidates
+				WHERE (SELECT `+scope+` FROM faxes WHERE id = fax_id)
+				ORDER BY received_at DESC, fax_id DESC`+keyset.LimitClause+`
+			)) ORDER BY received_at DESC, id DESC`, arguments)
+		if err != nil || len(faxes) > keyset.PageSize {
 			break
 		}
 	}
-	return faxIDs, err
+	return faxes, err
 }
 
 // findTextMatches returns an excerpt of the page or note with the most words of query, for each
