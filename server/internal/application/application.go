@@ -78,8 +78,10 @@ func New(settings config.Config, pool *pgxpool.Pool, logger *slog.Logger) (*Appl
 	server.Workspaces.RegisterJobs()
 	server.Faxes = &fax.Service{
 		Logger: logger, Pool: pool, Jobs: jobs, Keyring: keyring, Provider: provider, Workspaces: server.Workspaces,
-		Versions:  fax.NewVersionListener(pool.Config().ConnConfig, logger),
-		Documents: document.NewProcessor(document.Config{CompilationCacheDirectory: filepath.Join(settings.CacheDirectory, "pdfium")}),
+		Versions: fax.NewVersionListener(pool.Config().ConnConfig, logger),
+		Documents: document.NewProcessor(document.Config{
+			CompilationCacheDirectory: filepath.Join(settings.CacheDirectory, "pdfium"), PDFTimeout: settings.PDFTimeout,
+		}),
 		PageCache: pageCache, PollInterval: settings.PollInterval, Recognizer: findRecognizer(settings, logger),
 	}
 	server.Faxes.RegisterJobs()

@@ -27,6 +27,8 @@ type Config struct {
 	CacheDirectory string
 	// IsTextRecognitionOff leaves Tesseract unused even if it is installed.
 	IsTextRecognitionOff bool
+	// PDFTimeout bounds the rendering of one PDF page. Zero selects the document package's default.
+	PDFTimeout time.Duration
 	// SignInClientLimit is how many sign-in e-mails one client address may request in 15 minutes.
 	// Zero selects auth.DefaultClientLimit.
 	SignInClientLimit    int

@@ -53,6 +53,8 @@ func StartWithOptions(t testing.TB, options Options) *Server {
 	settings := standIns.BuildConfig("http://" + httpServer.Listener.Addr().String())
 	settings.PollInterval = time.Second
 	settings.IsTextRecognitionOff = true
+	// The race detector on a busy machine can slow a render past the default.
+	settings.PDFTimeout = 5 * time.Minute
 	if options.Configure != nil {
 		options.Configure(&settings)
 	}
