@@ -140,20 +140,13 @@ test('a reply to one selected fax opens Compose', async () => {
   ]);
 });
 
-test.each([
-  ['spam', [FAXES[0], { ...FAXES[2], category: 'Spam' }], /leave out the faxes marked as spam/],
-  [
-    '51 faxes',
-    Array.from({ length: 51 }, (_, index) => createFax({ id: createId(index + 1) })),
-    /up to 50 faxes/,
-  ],
-])('a selection with %s cannot be replied to', async (_name, faxes, expectedMessage) => {
-  await renderInbox(faxes);
+test('a selection with spam cannot be replied to', async () => {
+  await renderInbox([FAXES[0], { ...FAXES[2], category: 'Spam' }]);
 
   await selectAll();
 
   expect(screen.getByRole('button', { name: /^Reply to/ })).toBeDisabled();
-  expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  expect(screen.getByText(/leave out the faxes marked as spam/)).toBeOnTheScreen();
 });
 
 test("a search waits for a pause, and sends the matching contacts' numbers", async () => {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useProfile, type Fax } from '../api';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { FilterBar } from '../components/FilterBar';
@@ -73,7 +73,7 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
       }
     >
       {isBrowsing && (
-        <>
+        <View>
           <Gutter>
             <ConnectionBanner
               onEditCredentials={() => navigation.navigate('Credentials')}
@@ -81,7 +81,7 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
             />
           </Gutter>
           <FilterBar options={createFilterOptions(counts)} value={filter} onChange={setFilter} />
-        </>
+        </View>
       )}
       <InboxList
         list={list}

@@ -8,17 +8,7 @@ import { useUndoableUpdate } from '../components/faxActions/useUndoableUpdate';
 import { Note } from '../components/Note';
 import { clearSelection, useAppDispatch } from '../store';
 import { formatFaxCount, formatQuantity } from '../utils/text';
-
-const MAX_BULK_REPLY_FAX_COUNT = 50;
-
-function findReplyProblem(faxes: Fax[]): string | undefined {
-  if (faxes.some(({ category }) => category === 'Spam')) {
-    return 'To reply, leave out the faxes marked as spam.';
-  }
-  return faxes.length > MAX_BULK_REPLY_FAX_COUNT
-    ? `You can reply to up to ${MAX_BULK_REPLY_FAX_COUNT} faxes at once.`
-    : undefined;
-}
+import { findReplyProblem } from './findReplyProblem';
 
 export function SelectionFooter({ faxes }: { faxes: Fax[] }): ReactElement {
   const dispatch = useAppDispatch();
