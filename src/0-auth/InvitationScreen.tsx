@@ -14,6 +14,7 @@ import { useConfirm } from '../components/sheet/useConfirm';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { showErrorToast } from '../components/toast/toastQueue';
+import { useConfirmDeleteAccount } from '../components/useConfirmDeleteAccount';
 import { useConfirmSignOut } from '../components/useConfirmSignOut';
 import type { ScreenProps } from '../utils/routes';
 
@@ -59,6 +60,7 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
   const formerWorkspaceName = route.params?.formerWorkspaceName;
   const profile = useProfile().data;
   const confirmSignOut = useConfirmSignOut();
+  const confirmDeletion = useConfirmDeleteAccount();
   const [invitation, ...otherInvitations] = profile?.invitations ?? [];
   const header = {
     onDismiss: navigation.canGoBack() ? navigation.goBack : undefined,
@@ -91,6 +93,7 @@ export function InvitationScreen({ navigation, route }: ScreenProps<'Invitation'
           label="Connect my own fax account"
           onPress={() => navigation.navigate('Setup', undefined, { pop: true })}
         />
+        <Button isDestructive variant="text" label="Delete account" onPress={confirmDeletion} />
       </HeroScreen>
     );
   }

@@ -51,7 +51,7 @@ export function SettingsScreen(): ReactElement | null {
       {!settings && !error && <ListSkeleton shape="avatar" rowCount={4} />}
       <AccountSection profile={profile} workspace={profile.workspace} />
       <HelpSection />
-      <ExitSection workspace={profile.workspace} />
+      <ExitSection />
     </TabScreen>
   );
 }

@@ -5,9 +5,9 @@ import { GroupRow } from '../../components/GroupRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
+import { useConfirmDeparture } from '../../components/useConfirmDeparture';
 import { reportOutcome } from '../shared/reportOutcome';
 import { SettingsPage } from '../shared/SettingsPage';
-import { useConfirmDeparture } from '../shared/useConfirmDeparture';
 
 export function CloseWorkspaceScreen(): ReactElement {
   const workspaceName = useProfile().data?.workspace?.name ?? 'this workspace';

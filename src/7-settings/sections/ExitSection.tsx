@@ -1,28 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { useCurrentAccount, useIsOwner, type Workspace } from '../../api';
+import { useCurrentAccount, useIsOwner } from '../../api';
 import { GroupRow } from '../../components/GroupRow';
 import { RowGroup } from '../../components/RowGroup';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { Stack } from '../../components/Stack';
+import { useConfirmDeleteAccount } from '../../components/useConfirmDeleteAccount';
 import { useConfirmSignOut } from '../../components/useConfirmSignOut';
-import { useDeleteAccount } from '../../store';
-import { reportOutcome } from '../shared/reportOutcome';
-import { useConfirmDeparture } from '../shared/useConfirmDeparture';
 
 const Container = styled(Stack)`
   padding-top: 16px;
 `;
 
-export function ExitSection({ workspace }: { workspace: Workspace }): ReactElement {
+export function ExitSection(): ReactElement {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const email = useCurrentAccount()?.email;
   const confirm = useConfirm();
   const confirmSignOut = useConfirmSignOut();
-  const confirmDeparture = useConfirmDeparture();
-  const deleteAccount = useDeleteAccount();
+  const confirmDeletion = useConfirmDeleteAccount();
 
   async function explainOwnerDeletion(): Promise<void> {
     const shouldOpenTeam = await confirm({
@@ -33,17 +30,6 @@ export function ExitSection({ workspace }: { workspace: Workspace }): ReactEleme
     });
     if (shouldOpenTeam) {
       navigation.navigate('Team');
-    }
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmDeparture({
-      title: 'Delete your account?',
-      message: `You'll leave ${workspace.name}, and your account will be erased for good. The team keeps its faxes and activity.`,
-      confirmLabel: 'Delete account',
-    });
-    if (isConfirmed) {
-      await reportOutcome(deleteAccount.mutateAsync());
     }
   }
 
@@ -72,7 +58,6 @@ export function ExitSection({ workspace }: { workspace: Workspace }): ReactEleme
           icon="trash-outline"
           label="Delete account"
           hasChevron={false}
-          isDisabled={deleteAccount.isPending}
           onPress={isOwner ? explainOwnerDeletion : confirmDeletion}
         />
       </RowGroup>

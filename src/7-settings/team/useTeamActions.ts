@@ -7,8 +7,8 @@ import {
 } from '../../api';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { usePickOption } from '../../components/sheet/usePickOption';
+import { useConfirmDeparture } from '../../components/useConfirmDeparture';
 import { reportOutcome } from '../shared/reportOutcome';
-import { useConfirmDeparture } from '../shared/useConfirmDeparture';
 
 interface TeamActions {
   manageMember(member: Member): Promise<void>;

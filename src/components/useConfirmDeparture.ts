@@ -1,7 +1,7 @@
-import type { ConfirmRequest } from '../../components/sheet/ConfirmSheet';
-import { useConfirm } from '../../components/sheet/useConfirm';
-import { describeUnsentWork } from '../../components/useConfirmSignOut';
-import { useUnsentCount } from '../../store';
+import { useUnsentCount } from '../store';
+import type { ConfirmRequest } from './sheet/ConfirmSheet';
+import { useConfirm } from './sheet/useConfirm';
+import { describeUnsentWork } from './useConfirmSignOut';
 
 /** Like `useConfirm`, for an action that clears this device: it also warns about unsent work. */
 export function useConfirmDeparture(): (
