@@ -5,14 +5,11 @@ import {
   useExportDeletedFaxes,
   useSettings,
   type ActivityFilter,
-  type AuditEventGroup,
   type DeletedFaxFilter,
   type Member,
 } from '../api';
 import { Banner } from '../components/Banner';
-import { Divider } from '../components/Divider';
 import { Fill } from '../components/Fill';
-import { FilterBar, type FilterOption } from '../components/FilterBar';
 import { IconButton } from '../components/IconButton';
 import { Note } from '../components/Note';
 import { OfflineBanner } from '../components/OfflineBanner';
@@ -23,6 +20,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { showErrorToast } from '../components/toast/toastQueue';
 import { formatDateRange, toTimeBounds, type DateRange } from './dateRange';
 import { DeletedLogList } from './DeletedLogList';
+import { KindFilterBar, type KindFilter } from './KindFilterBar';
 import { MemberFilterButton } from './MemberFilterButton';
 import { TimelineList } from './TimelineList';
 import { usePickDateRange } from './usePickDateRange';
@@ -32,29 +30,8 @@ const VIEW_OPTIONS = [
   { value: 'deleted', label: 'Deleted log' },
 ] as const;
 
-const GROUP_OPTIONS: FilterOption<AuditEventGroup | 'all'>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'replies', label: 'Replies' },
-  { value: 'status', label: 'Status' },
-  { value: 'sending', label: 'Sending' },
-  { value: 'spam', label: 'Spam' },
-  { value: 'team', label: 'Teamwork' },
-  { value: 'downloads', label: 'Downloads' },
-];
-
-const MemberSlot = styled(Row)`
-  max-width: 45%;
-  padding-right: ${({ theme }) => theme.gutter}px;
-`;
-
-const Separator = styled(Divider)`
-  width: 1px;
-  height: 36px;
-`;
-
-const LogCaption = styled(Gutter)`
-  padding-top: 8px;
-  padding-bottom: 8px;
+const LogToolbar = styled(Row)`
+  padding: 4px ${({ theme }) => theme.gutter}px;
 `;
 
 export function ActivityScreen(): ReactElement {
@@ -63,7 +40,7 @@ export function ActivityScreen(): ReactElement {
   const exportActivity = useExportActivity();
   const exportDeletedFaxes = useExportDeletedFaxes();
   const [view, setView] = useState<'timeline' | 'deleted'>('timeline');
-  const [group, setGroup] = useState<AuditEventGroup | 'all'>('all');
+  const [group, setGroup] = useState<KindFilter>('all');
   const [actor, setActor] = useState<Member>();
   const [dateRange, setDateRange] = useState<DateRange>();
 
@@ -79,6 +56,7 @@ export function ActivityScreen(): ReactElement {
   const isFiltered = Object.values(filter).some(Boolean);
   const listProps = { filter, onClearFilters: isFiltered ? clearFilters : undefined };
   const exportMutation = view === 'timeline' ? exportActivity : exportDeletedFaxes;
+  const memberButton = <MemberFilterButton actor={actor} onChange={setActor} />;
 
   function clearFilters(): void {
     setGroup('all');
@@ -117,21 +95,18 @@ export function ActivityScreen(): ReactElement {
         <OfflineBanner consequence="Showing saved activity." />
         <SegmentedControl label="Record" options={VIEW_OPTIONS} value={view} onChange={setView} />
       </Gutter>
-      <Row $gap={0}>
-        <Fill>
-          {view === 'timeline' ? (
-            <FilterBar label="Kinds" options={GROUP_OPTIONS} value={group} onChange={setGroup} />
-          ) : (
-            <LogCaption>
-              <Note icon="lock-closed-outline" text="Nobody can edit this log." />
-            </LogCaption>
-          )}
-        </Fill>
-        <MemberSlot>
-          {view === 'timeline' && <Separator />}
-          <MemberFilterButton actor={actor} onChange={setActor} />
-        </MemberSlot>
-      </Row>
+      {view === 'timeline' ? (
+        <KindFilterBar value={group} onChange={setGroup}>
+          {memberButton}
+        </KindFilterBar>
+      ) : (
+        <LogToolbar>
+          <Fill>
+            <Note icon="lock-closed-outline" text="Nobody can edit this log." />
+          </Fill>
+          {memberButton}
+        </LogToolbar>
+      )}
       {dateRange && (
         <Gutter>
           <Banner

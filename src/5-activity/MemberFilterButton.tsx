@@ -1,14 +1,8 @@
 import type { ReactElement } from 'react';
-import styled from 'styled-components/native';
 import { useMembers, type Member } from '../api';
 import { FilterButton } from '../components/FilterButton';
 import { usePickOption } from '../components/sheet/usePickOption';
 import { getFirstName } from '../utils/text';
-
-const Container = styled.View`
-  flex-shrink: 1;
-  padding: 4px 0px;
-`;
 
 interface MemberFilterButtonProps {
   /** Undefined for anyone. */
@@ -36,14 +30,12 @@ export function MemberFilterButton({ actor, onChange }: MemberFilterButtonProps)
   }
 
   return (
-    <Container>
-      <FilterButton
-        label={label}
-        aria-label={`Teammate: ${label}`}
-        isSelected={actor !== undefined}
-        trailingIcon="caret-down"
-        onPress={pickMember}
-      />
-    </Container>
+    <FilterButton
+      label={label}
+      aria-label={`Teammate: ${label}`}
+      isSelected={actor !== undefined}
+      trailingIcon="caret-down"
+      onPress={pickMember}
+    />
   );
 }

@@ -26,13 +26,13 @@ export function AccountSection({
         <GroupRow
           icon="person-circle-outline"
           label="Your name"
-          value={profile.account.displayName}
+          caption={profile.account.displayName}
           onPress={() => navigation.navigate('DisplayName')}
         />
         <GroupRow
           icon="business-outline"
           label="Organisation"
-          value={workspace.name}
+          caption={workspace.name}
           onPress={ownerOnlyReason ? undefined : () => navigation.navigate('WorkspaceName')}
         />
         <GroupRow

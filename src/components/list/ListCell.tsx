@@ -13,8 +13,10 @@ const Cell = styled.View<{ $hasGap: boolean }>`
   padding: 0px ${({ theme }) => theme.gutter}px ${({ $hasGap }) => ($hasGap ? 8 : 0)}px;
 `;
 
+// A segment overlaps the next by a point, because the list may place rows up to a point apart.
 const GroupSegment = styled.View<{ $isFirst: boolean; $isLast: boolean }>`
-  padding: ${({ $isFirst }) => ($isFirst ? 4 : 0)}px 12px ${({ $isLast }) => ($isLast ? 4 : 0)}px;
+  padding: ${({ $isFirst }) => ($isFirst ? 4 : 0)}px 12px ${({ $isLast }) => ($isLast ? 5 : 1)}px;
+  margin-bottom: -1px;
   border-top-left-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radius : 0)}px;
   border-top-right-radius: ${({ theme, $isFirst }) => ($isFirst ? theme.radius : 0)}px;
   border-bottom-left-radius: ${({ theme, $isLast }) => ($isLast ? theme.radius : 0)}px;
