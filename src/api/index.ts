@@ -11,7 +11,7 @@ export * from './resources/faxes';
 export * from './resources/members';
 export * from './resources/outboundFaxes';
 export * from './resources/senders';
-export type { FaxState } from './resources/serverFaxes';
+export { useLoadMissingFaxes, type FaxState } from './resources/serverFaxes';
 export * from './resources/settings';
 export * from './resources/spam';
 export * from './resources/subscription';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useSettings } from '../../api';
+import { useLoadMissingFaxes, useSettings } from '../../api';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/screen/Screen';
 import {
@@ -36,6 +36,8 @@ export function BulkReplyScreen({ navigation, route }: ScreenProps<'BulkReply'>)
   const queuedEntry = useWaitingSends().find(({ id }) => id === idempotencyKey);
   const faxes = useCachedFaxes(faxIds).filter(canBulkReply);
   const settings = useSettings();
+  // A draft can outlive its faxes' rows in the persisted cache.
+  const isLoading = useLoadMissingFaxes(faxIds) || settings.isLoading;
 
   if (result.status === 'accepted') {
     return <BulkProgress batchId={result.batchId} />;
@@ -43,10 +45,10 @@ export function BulkReplyScreen({ navigation, route }: ScreenProps<'BulkReply'>)
   if (queuedEntry?.write.kind === 'bulkReply') {
     return <QueuedBulkReply entryId={queuedEntry.id} body={queuedEntry.write.body} />;
   }
-  if (settings.isLoading || faxes.length < MIN_FAX_COUNT || faxes.length > MAX_FAX_COUNT) {
+  if (isLoading || faxes.length < MIN_FAX_COUNT || faxes.length > MAX_FAX_COUNT) {
     return (
       <Screen title="Bulk reply" dismissLabel="Close" onDismiss={navigation.goBack}>
-        {settings.isLoading ? (
+        {isLoading ? (
           <FormSkeleton />
         ) : (
           <EmptyState

@@ -2,10 +2,12 @@
 import {
   skipToken,
   useMutation,
+  useQueries,
   useQuery,
   useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 import { useServices } from '../../services';
 import { createApiError, toApiError, type ApiError } from '../ApiError';
 import { callApi } from '../client';
@@ -17,11 +19,12 @@ import { EMPTY_FAX_CACHE, findFax, type FaxCache } from '../sync/faxCache';
 import {
   ensureFirstPage,
   ensureSyncCursor,
+  getFaxCache,
   loadNextPage,
   requestFax,
   requestFaxes,
 } from '../sync/faxLoader';
-import { evictFaxes, syncChanges } from '../sync/syncChanges';
+import { evictFaxes, syncChanges, type ApiContext } from '../sync/syncChanges';
 
 /** Renders again only when the identity of the selected value changes. */
 export function useFaxCache<Value>(select: (cache: FaxCache) => Value): Value {
@@ -104,28 +107,41 @@ export interface FaxState {
 
 const DELETED_FAX_ERROR = createApiError('not_found', 404);
 
+async function fetchFax(context: ApiContext, id: string): Promise<Fax> {
+  await ensureSyncCursor(context.queryClient);
+  try {
+    return await requestFax(context.queryClient, () => sdk.getFax({ path: { id } }));
+  } catch (cause) {
+    if (toApiError(cause).code === 'not_found') {
+      evictFaxes(context, [id]);
+    }
+    throw cause;
+  }
+}
+
+/** Loads the faxes among `ids` that the cache lacked at mount. Returns whether any is loading. */
+export function useLoadMissingFaxes(ids: string[]): boolean {
+  const queryClient = useQueryClient();
+  const { files } = useServices();
+  const [missingIds] = useState(() => ids.filter(id => !findFax(getFaxCache(queryClient), id)));
+  return useQueries({
+    queries: missingIds.map(id => ({
+      queryKey: queryKeys.fax(id),
+      queryFn: () => fetchFax({ queryClient, files }, id),
+    })),
+  }).some(({ isLoading }) => isLoading);
+}
+
 export function useServerFax(id: string | undefined): FaxState {
   const queryClient = useQueryClient();
   const { files } = useServices();
   const cachedFax = useFaxCache(cache => (id ? findFax(cache, id) : undefined));
   const isDeleted = useFaxCache(cache => cache.deletedFaxIds.includes(id ?? ''));
 
-  async function fetchFax(faxId: string): Promise<Fax> {
-    await ensureSyncCursor(queryClient);
-    try {
-      return await requestFax(queryClient, () => sdk.getFax({ path: { id: faxId } }));
-    } catch (cause) {
-      if (toApiError(cause).code === 'not_found') {
-        evictFaxes({ queryClient, files }, [faxId]);
-      }
-      throw cause;
-    }
-  }
-
   // The query also records the fax as recently opened, which keeps it in the persisted cache.
   const query = useQuery({
     queryKey: queryKeys.fax(id ?? ''),
-    queryFn: id && !isDeleted ? () => fetchFax(id) : skipToken,
+    queryFn: id && !isDeleted ? () => fetchFax({ queryClient, files }, id) : skipToken,
   });
   const { refetch } = query;
   if (isDeleted) {
