@@ -7,8 +7,8 @@ import { GroupRow } from '../components/GroupRow';
 import { OutboundActions } from '../components/OutboundActions';
 import { RowGroup } from '../components/RowGroup';
 
-const ActionsCard = styled(Card)`
-  padding: 4px 12px;
+const ActionsCard = styled(Card)<{ $isFailed: boolean }>`
+  padding: 4px 12px ${({ $isFailed }) => ($isFailed ? 12 : 4)}px;
 `;
 
 /** The confirmation of a delivered fax, or the progress or failure of any other. */
@@ -16,7 +16,7 @@ export function OutboundStatus({ fax }: { fax: Fax }): ReactElement {
   const navigation = useNavigation();
   if (fax.status !== 'Completed') {
     return (
-      <ActionsCard>
+      <ActionsCard $isFailed={fax.status === 'Failed'}>
         <OutboundActions fax={fax} />
       </ActionsCard>
     );

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { useSettings } from '../api';
+import { useSenders, useSettings } from '../api';
 import { Banner } from '../components/Banner';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
@@ -19,7 +19,10 @@ export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>): Re
   const faxId = replyToFaxId ?? forwardFaxId;
   const { fax, error, refetch } = useFax(faxId);
   const defaults = { ...useDraftDefaults(replyToFaxId ? fax : undefined), isPristine: true };
-  const isReady = !useSettings().isLoading && (faxId === undefined || fax !== undefined);
+  const settings = useSettings();
+  const senders = useSenders();
+  const isReady =
+    !settings.isLoading && !senders.isLoading && (faxId === undefined || fax !== undefined);
   const [resumedDraftId, setResumedDraftId] = useState<string>();
 
   const openRequestedDraft = useEffectEvent(() => {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { useReachability, type Fax } from '../api';
+import type { Fax } from '../api';
 import { Banner } from '../components/Banner';
+import { OfflineBanner } from '../components/OfflineBanner';
 import { updateDraft, useAppDispatch, type ComposeDraft } from '../store';
 import { useReplyConflict } from './useConfirmSecondReply';
 
@@ -18,15 +19,6 @@ const DETACHED_FIELDS = {
   sourcePages: undefined,
   refusalMessage: undefined,
 };
-
-export function OfflineSendBanner(): ReactElement | null {
-  return useReachability() === 'online' ? null : (
-    <Banner
-      icon="cloud-offline-outline"
-      message="You're offline. This will send when you're back."
-    />
-  );
-}
 
 export function DraftBanners({
   draft,
@@ -52,7 +44,7 @@ export function DraftBanners({
         <Banner tone="danger" message={draft.refusalMessage} />
       ) : null}
       {conflict ? <Banner icon="people-outline" message={conflict} /> : null}
-      <OfflineSendBanner />
+      <OfflineBanner consequence="This will send when you're back." />
     </>
   );
 }

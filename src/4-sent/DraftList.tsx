@@ -64,7 +64,7 @@ function DraftRow({ refusalMessage, onOpen, onDiscard, ...summary }: DraftRowPro
       }
       onPress={onOpen}
     >
-      <ActionRow content={reason}>
+      <ActionRow isSpaced content={reason}>
         <Button variant="text" label="Discard" onPress={() => runExclusively(confirmAndDiscard)} />
         <Button
           variant="outlined"

@@ -20,7 +20,7 @@ export function OutboundActions({ fax }: { fax: Fax }): ReactElement | null {
       </Text>
     );
     return (
-      <ActionRow content={reason}>
+      <ActionRow isSpaced content={reason}>
         {!fax.archived && <Button variant="text" label="Dismiss" onPress={dismissFax} />}
         <Button
           variant="outlined"

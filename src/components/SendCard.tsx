@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import styled from 'styled-components/native';
+import { useIsCompact } from '../theme/useIsCompact';
 import { Card } from './Card';
 import { Chip, type ChipProps } from './Chip';
 import { Text } from './Text';
@@ -20,18 +21,22 @@ interface SendCardProps {
 const TitleRow = styled.View`
   flex-direction: row;
   flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
+  align-items: flex-start;
   column-gap: 8px;
   row-gap: 2px;
   padding-bottom: 2px;
 `;
 
-const Title = styled(Text)`
-  max-width: 100%;
+// In a compact layout, the chip moves below a title that leaves it no room.
+const Title = styled(Text)<{ $isCompact: boolean }>`
+  flex: 1 1 ${({ $isCompact }) => ($isCompact ? 'auto' : '0%')};
 `;
 
-/** A fax that is sent or to be sent. The chip moves below a title that leaves it no room. */
+const ChipSlot = styled.View`
+  padding-top: 1px;
+`;
+
+/** A fax that is sent or to be sent. */
 export function SendCard({
   title,
   caption,
@@ -41,13 +46,18 @@ export function SendCard({
   isSelected,
   children,
 }: SendCardProps): ReactElement {
+  const isCompact = useIsCompact();
   const summary = (
     <>
       <TitleRow>
-        <Title variant="rowTitle" numberOfLines={2}>
+        <Title variant="rowTitle" numberOfLines={2} $isCompact={isCompact}>
           {title}
         </Title>
-        {chip && <Chip {...chip} />}
+        {chip && (
+          <ChipSlot>
+            <Chip {...chip} />
+          </ChipSlot>
+        )}
       </TitleRow>
       <Text variant="caption">{caption}</Text>
       {detail}

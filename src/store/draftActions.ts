@@ -91,7 +91,8 @@ export function removeAttachment(draftId: string, path: string): AppThunk<Promis
     const draft = selectDraft(getState(), draftId);
     if (draft) {
       const attachments = draft.attachments.filter(attachment => attachment.path !== path);
-      dispatch(updateDraft({ id: draftId, changes: { attachments } }));
+      // The refusal may name the removed file.
+      dispatch(updateDraft({ id: draftId, changes: { attachments, refusalMessage: undefined } }));
       await services.files.deletePath(path);
     }
   };

@@ -8,6 +8,7 @@ import { useContacts } from '../../components/contacts/ContactsProvider';
 import { FormField } from '../../components/form/FormField';
 import { useAskPhoneNumber } from '../../components/form/useAskPhoneNumber';
 import { useZodForm } from '../../components/form/useZodForm';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/screen/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
@@ -22,7 +23,6 @@ import {
 } from '../../store';
 import { formatFaxCount } from '../../utils/text';
 import { coverTextSchema, MAX_COVER_TEXT_LENGTH } from '../coverText';
-import { OfflineSendBanner } from '../DraftBanners';
 import { useConfirmSecondReply, useReplyConflict } from '../useConfirmSecondReply';
 import { useLeavePrompt } from '../useLeavePrompt';
 import {
@@ -87,7 +87,7 @@ export function BulkReplyForm({
 
   async function editNumber(group: RecipientGroup): Promise<void> {
     const toNumber = await askPhoneNumber({
-      title: `Reply to ${group.party.displayName}`,
+      title: `Reply to ${group.party.source === 'unknown' ? 'an unknown sender' : group.party.displayName}`,
       message: group.party.formattedNumber
         ? undefined
         : 'This fax came without a number. Check its pages for one to reply to.',
@@ -140,7 +140,7 @@ export function BulkReplyForm({
         />
       )}
       {conflict ? <Banner icon="people-outline" message={conflict} /> : null}
-      <OfflineSendBanner />
+      <OfflineBanner consequence="These will send when you're back." />
       <SectionTitle title="Message" />
       <FormField
         control={form.control}

@@ -21,9 +21,9 @@ const Container = styled.View`
   padding: 2px 6px;
 `;
 
-// Equal minimum widths centre the title. A compact screen gives that space to the title.
+// Equal widths centre the title. A compact screen gives that space to the title.
 const Side = styled.View<{ $isCompact: boolean; $isTrailing?: boolean }>`
-  flex: 1 0 auto;
+  flex: 1 0 ${({ $isCompact }) => ($isCompact ? 'auto' : '0%')};
   flex-direction: row;
   justify-content: ${({ $isTrailing }) => ($isTrailing ? 'flex-end' : 'flex-start')};
   min-width: ${({ theme, $isCompact }) => theme.touchTarget * ($isCompact ? 1 : 2)}px;
