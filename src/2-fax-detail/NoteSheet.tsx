@@ -5,9 +5,9 @@ import type { FieldDefinition } from '../components/form/fieldDefinition';
 import { FormFields } from '../components/form/FormFields';
 import { useZodForm } from '../components/form/useZodForm';
 import { Sheet } from '../components/sheet/Sheet';
+import { useDiscardGuard } from '../components/sheet/useDiscardGuard';
 import { addNote, useAppDispatch } from '../store';
 import { createRequiredTextSchema } from '../utils/formSchemas';
-import { useDiscardGuard } from './useDiscardGuard';
 
 const MAX_NOTE_LENGTH = 2000;
 

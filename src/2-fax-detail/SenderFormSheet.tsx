@@ -8,6 +8,7 @@ import { FormFields } from '../components/form/FormFields';
 import { useZodForm } from '../components/form/useZodForm';
 import { Note } from '../components/Note';
 import { Sheet } from '../components/sheet/Sheet';
+import { useDiscardGuard } from '../components/sheet/useDiscardGuard';
 import { Text } from '../components/Text';
 import { showErrorToast, showToast, showUndoToast } from '../components/toast/toastQueue';
 import {
@@ -15,7 +16,6 @@ import {
   phoneNumberSchema,
   toPhoneNumberInput,
 } from '../utils/phoneNumbers';
-import { useDiscardGuard } from './useDiscardGuard';
 
 const optionalNumberSchema = z
   .object({ country: z.string(), text: z.string() })

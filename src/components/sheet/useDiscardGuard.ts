@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useConfirm } from '../components/sheet/useConfirm';
+import { useConfirm } from './useConfirm';
 
 interface DiscardGuard {
   /** False while the question is on screen, because iOS presents one sheet at a time. */
