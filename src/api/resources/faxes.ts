@@ -37,6 +37,9 @@ export function useReplies(id: string): UseQueryResult<ReplyEvent[]> {
   });
 }
 
+/** How many mounted components reply to each fax, by its ID. */
+const presenceCounts = new Map<string, number>();
+
 /** Shows this member as replying to the fax while the calling component is mounted. */
 export function useReplyPresence(id: string | undefined): void {
   useEffect(() => {
@@ -46,11 +49,18 @@ export function useReplyPresence(id: string | undefined): void {
     // Presence is advisory and expires by itself, so a failure needs no handling.
     const startPresence = (): Promise<unknown> =>
       callApi(() => sdk.startReplyPresence({ path: { id } })).catch(() => {});
+    // One screen can replace another that replies to the same fax, and the presence continues.
+    const endPresence = (): unknown =>
+      presenceCounts.get(id) === 0 && callApi(() => sdk.endReplyPresence({ path: { id } }));
+    const addToCount = (step: number): unknown =>
+      presenceCounts.set(id, (presenceCounts.get(id) ?? 0) + step);
+    addToCount(1);
     let lastRequest = startPresence();
     const timer = setInterval(() => (lastRequest = startPresence()), PRESENCE_INTERVAL_MS);
     return () => {
       clearInterval(timer);
-      lastRequest.then(() => callApi(() => sdk.endReplyPresence({ path: { id } }))).catch(() => {});
+      addToCount(-1);
+      lastRequest.then(endPresence).catch(() => {});
     };
   }, [id]);
 }
