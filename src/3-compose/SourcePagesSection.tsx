@@ -6,7 +6,6 @@ import type { Fax, SourcePage } from '../api';
 import { ActionRow } from '../components/ActionRow';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
-import { FaxThumbnail } from '../components/FaxThumbnail';
 import { SectionTitle } from '../components/SectionTitle';
 import { Text } from '../components/Text';
 import { showUndoToast } from '../components/toast/toastQueue';
@@ -18,6 +17,7 @@ import {
   PAGE_THUMBNAIL_WIDTH,
   PageChooser,
 } from './PageChooser';
+import { SignedThumbnail } from './signing/SignedThumbnail';
 import { createSourcePages } from './useDraftDefaults';
 
 interface PagesProps {
@@ -56,7 +56,12 @@ function ForwardedPages({ fax, pages, onChange }: PagesProps): ReactElement {
   );
 }
 
-function SignedPages({ fax, pages, onChange }: PagesProps): ReactElement {
+function SignedPages({
+  draftId,
+  fax,
+  pages,
+  onChange,
+}: PagesProps & { draftId: string }): ReactElement {
   const navigation = useNavigation();
 
   function removePages(): void {
@@ -76,7 +81,7 @@ function SignedPages({ fax, pages, onChange }: PagesProps): ReactElement {
         <Button
           variant="text"
           label="Edit marks"
-          onPress={() => navigation.navigate('Sign', { faxId: fax.id })}
+          onPress={() => navigation.navigate('Sign', { faxId: fax.id, draftId })}
         />
       </ActionRow>
       <FlatList
@@ -84,9 +89,9 @@ function SignedPages({ fax, pages, onChange }: PagesProps): ReactElement {
         tabIndex={0}
         data={pages}
         keyExtractor={({ pageNumber }) => String(pageNumber)}
-        renderItem={({ item: { pageNumber, marks } }) => (
+        renderItem={({ item: page, item: { pageNumber, marks } }) => (
           <PageCard>
-            <FaxThumbnail fax={fax} pageNumber={pageNumber} width={PAGE_THUMBNAIL_WIDTH} />
+            <SignedThumbnail fax={fax} page={page} width={PAGE_THUMBNAIL_WIDTH} />
             <Text variant="label">Page {pageNumber}</Text>
             <Text variant="caption" color={marks.length > 0 ? 'accent' : undefined}>
               {marks.length > 0 ? formatQuantity(marks.length, 'mark') : 'No marks'}
@@ -115,5 +120,5 @@ export function SourcePagesSection({
   if (draft.replyToFaxId === undefined) {
     return <ForwardedPages {...props} />;
   }
-  return props.pages.length > 0 ? <SignedPages {...props} /> : null;
+  return props.pages.length > 0 ? <SignedPages {...props} draftId={draft.id} /> : null;
 }

@@ -11,6 +11,8 @@ import { BulkProgressScreen } from '../3-compose/bulk/BulkProgress';
 import { BulkReplyScreen } from '../3-compose/bulk/BulkReplyScreen';
 import { ComposeScreen } from '../3-compose/ComposeScreen';
 import { OutboundPreviewScreen } from '../3-compose/OutboundPreviewScreen';
+import { SignScreen } from '../3-compose/signing/SignScreen';
+import { DeliveryConfirmationScreen } from '../4-sent/DeliveryConfirmationScreen';
 import { BulletinScreen } from '../6-bulletins/BulletinScreen';
 import { AboutScreen } from '../7-settings/AboutScreen';
 import { CloseWorkspaceScreen } from '../7-settings/account/CloseWorkspaceScreen';
@@ -58,9 +60,12 @@ export const FAX_SCREENS = (
 
     {/* Reading */}
     <Screen name="FaxDetail" component={FaxDetailScreen} getId={({ params }) => params.faxId} />
+    <Screen name="DeliveryConfirmation" component={DeliveryConfirmationScreen} />
 
     {/* Sending */}
     <Screen name="Compose" component={ComposeScreen} options={SLIDE_UP} />
+    {/* A back swipe would compete with dragging a mark. */}
+    <Screen name="Sign" component={SignScreen} options={{ ...SLIDE_UP, gestureEnabled: false }} />
     <Screen name="OutboundPreview" component={OutboundPreviewScreen} />
     <Screen
       name="BulkReply"

@@ -30,7 +30,8 @@ export type RootStackParamList = {
     recipientName: string;
     recipientOrganisation: string;
   };
-  Sign: { faxId: string; pageNumber?: number };
+  /** Without `draftId`, the marks go into the fax's reply draft. */
+  Sign: { faxId: string; pageNumber?: number; draftId?: string };
   BulkReply: { faxIds: string[] };
   BulkProgress: { batchId: string };
 

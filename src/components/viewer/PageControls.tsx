@@ -9,6 +9,7 @@ import { Text } from '../Text';
 export interface PageTool {
   icon: IconName;
   label: string;
+  isDisabled?: boolean;
   onPress(): void;
 }
 
