@@ -1,5 +1,14 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support/fixtures';
-import { chooseAction, getFaxRow, getSheet, openFax, openFilter } from './support/inbox';
+import {
+  chooseAction,
+  getFaxRow,
+  getSheet,
+  openFax,
+  openFilter,
+  waitForPage,
+} from './support/inbox';
+import { CONTACT_FAX_NUMBER } from './support/TestWorkspace';
 
 test('acceptance check 7: downloads off', async ({ workspace, ownerApp }) => {
   const fax = await workspace.deliverFax();
@@ -140,4 +149,22 @@ test('a fax that a teammate deletes while it is open says so', async ({
 
   await expect(memberApp.getHeading('No faxes yet')).toBeVisible();
   await expect(ownerApp.getHeading('This fax was deleted')).toBeVisible();
+});
+
+test('a failed outbound fax shows its page, the reason and Retry', async ({
+  workspace,
+  ownerApp,
+}) => {
+  await workspace.setFaults({ sendFault: 'busy' });
+  const { data: fax } = await workspace.owner.api.postForm(
+    '/outbound-faxes',
+    { toNumber: CONTACT_FAX_NUMBER, coverText: 'Hello {sender}' },
+    { headers: { 'Idempotency-Key': randomUUID() } },
+  );
+
+  await ownerApp.openLink(`faxroom://faxes/${fax.id}`);
+
+  await waitForPage(ownerApp, 1, 1);
+  await expect(ownerApp.getText('The line was busy.')).toBeVisible({ timeout: 60_000 });
+  await expect(ownerApp.getButton('Retry')).toBeVisible();
 });

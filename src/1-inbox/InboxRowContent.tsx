@@ -40,6 +40,7 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
   // The time moves to its own line where it would leave no room for a whole number.
   const isCompact = useIsCompact();
   const isSelecting = isChecked !== undefined;
+  const assignee = assigneeName ? <Avatar name={assigneeName} size={22} /> : null;
   return (
     <Stack>
       <Row $gap={12}>
@@ -58,7 +59,12 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
             </Line>
             {!isCompact && <Text variant="caption">{pageCount}</Text>}
           </Row>
-          {isCompact && <Text variant="caption">{joinDetails(time, pageCount)}</Text>}
+          {isCompact && (
+            <Row>
+              <Line variant="caption">{joinDetails(time, pageCount)}</Line>
+              {assignee}
+            </Row>
+          )}
           <Footer>
             <Chips $gap={4} $wrap>
               <StatusChip status={fax.status} />
@@ -69,7 +75,7 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
               )}
               {fax.archived && <Chip tone="muted" label="Archived" />}
             </Chips>
-            {assigneeName ? <Avatar name={assigneeName} size={24} /> : null}
+            {!isCompact && assignee}
           </Footer>
         </Fill>
       </Row>

@@ -8,7 +8,8 @@ import { usePickOption } from '../components/sheet/usePickOption';
 import { getPageRotation } from '../components/useFaxImage';
 import { PageViewer } from '../components/viewer/PageViewer';
 import { rotatePage, updateFax, useAppDispatch } from '../store';
-import { formatDayAndTime } from '../utils/dates';
+import { useIsCompact } from '../theme/useIsCompact';
+import { formatShortDate } from '../utils/dates';
 import { ActionList, QuickActions, ReplyButtons } from './ActionButtons';
 import { NoteSheet } from './NoteSheet';
 import { OutboundStatus } from './OutboundStatus';
@@ -62,6 +63,7 @@ export function LoadedFax({
 }: LoadedFaxProps): ReactElement {
   const dispatch = useAppDispatch();
   const pickOption = usePickOption();
+  const isCompact = useIsCompact();
   const { height, fontScale } = useWindowDimensions();
   const hasTwoColumns =
     width / fontScale >= MIN_TWO_COLUMN_WIDTH && height >= MIN_TWO_COLUMN_HEIGHT;
@@ -85,7 +87,7 @@ export function LoadedFax({
   }
 
   const header = {
-    title: formatDayAndTime(fax.receivedAt),
+    title: formatShortDate(fax.receivedAt, { isCompact }),
     dismissLabel: 'Close',
     onDismiss: onClose,
     actions: (

@@ -91,6 +91,7 @@ export function useDetailActions(fax: Fax, pageNumber: number, onClose: () => vo
     quick: [sign, assign],
     sidebar: [sign, assign, hide, spam, deletion],
     menu: [
+      sign,
       forward,
       {
         label: 'Log a reply',

@@ -1,4 +1,4 @@
-import { formatDayAndTime, formatDayHeader } from './dates';
+import { formatDayAndTime, formatDayHeader, formatShortDate } from './dates';
 
 const NOW = new Date(2027, 0, 11, 0, 30);
 
@@ -15,4 +15,14 @@ test.each([
 
 test('joins the day and the time', () => {
   expect(formatDayAndTime('2027-01-11T09:12', NOW)).toBe('Today, 9:12\u00a0AM');
+});
+
+test.each([
+  [new Date(2027, 0, 11, 9, 12), false, 'Today, 9:12\u00a0AM'],
+  [new Date(2027, 0, 11, 9, 12), true, '9:12\u00a0AM'],
+  [new Date(2027, 0, 4, 9, 12), false, '4 Jan, 9:12\u00a0AM'],
+  [new Date(2027, 0, 4, 9, 12), true, '4 Jan'],
+  [new Date(2026, 11, 29, 9, 12), false, '29 Dec 2026'],
+])('formatShortDate writes %s with isCompact %s as "%s"', (date, isCompact, expected) => {
+  expect(formatShortDate(date, { isCompact, now: new Date(2027, 0, 11, 15) })).toBe(expected);
 });

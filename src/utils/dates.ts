@@ -41,3 +41,19 @@ export function formatDayHeader(date: DateInput, now: Date = new Date()): string
 export function formatDayAndTime(date: DateInput, now: Date = new Date()): string {
   return `${formatDayHeader(date, now)}, ${formatTime(date)}`;
 }
+
+/** Fits a header: "Today, 9:12 AM", "4 Jan, 9:12 AM" or "4 Jan 2026". `isCompact` keeps one part. */
+export function formatShortDate(
+  date: DateInput,
+  { isCompact = false, now = new Date() } = {},
+): string {
+  if (!isSameYear(date, now)) {
+    return format(date, 'd MMM yyyy');
+  }
+  const isToday = differenceInCalendarDays(now, date) === 0;
+  const day = isToday ? 'Today' : format(date, 'd MMM');
+  if (isCompact) {
+    return isToday ? formatTime(date) : day;
+  }
+  return `${day}, ${formatTime(date)}`;
+}
