@@ -45,12 +45,18 @@ func (i *Instance) SignIn(email string) string {
 	return apitest.Decode[openapi.Session](visitor.Post("/auth/verify", openapi.SignInVerification{Email: &email, Code: &code})).Token
 }
 
-// CreateWorkspace signs a new owner in, completes Setup and starts the trial.
+// CreateWorkspace is ConnectWorkspace for a new provider account.
 func (i *Instance) CreateWorkspace() Workspace {
 	t := i.system.t
 	t.Helper()
 	account := simulator.NewAccount(environment.FaxNumber)
 	require.NoError(t, i.system.Provider.AddAccount(t.Context(), account))
+	return i.ConnectWorkspace(account)
+}
+
+// ConnectWorkspace signs a new owner in, completes Setup with account and starts the trial.
+func (i *Instance) ConnectWorkspace(account simulator.Account) Workspace {
+	i.system.t.Helper()
 	person, _ := environment.NewTeam()
 	token := i.SignIn(person.Email)
 	owner := i.NewClient(token)
