@@ -1,6 +1,8 @@
 import { expect, type Locator } from '@playwright/test';
 import type { Box, Point } from '../../src/3-compose/signing/geometry';
+import type { Fax } from '../../src/api';
 import type { AppDriver } from './AppDriver';
+import { getFaxRow } from './inbox';
 
 // Two strokes, in fractions of the pad.
 const SIGNATURE_STROKES = [
@@ -35,8 +37,8 @@ export async function measureMark(app: AppDriver, name: string): Promise<Box> {
   };
 }
 
-export async function openSignScreen(app: AppDriver, faxId: string): Promise<void> {
-  await app.page.getByTestId(`fax-row-${faxId}`).click();
+export async function openSignScreen(app: AppDriver, fax: Fax): Promise<void> {
+  await getFaxRow(app, fax).click();
   await app.getButton('Sign and return').click();
   await expect(getPage(app)).toBeVisible();
 }

@@ -18,7 +18,7 @@ const Label = styled(Text)<{ $isStacked: boolean }>`
 `;
 
 const Value = styled(Text)<{ $isStacked: boolean }>`
-  ${({ $isStacked }) => !$isStacked && 'flex: 1 1 0%;'}
+  ${({ $isStacked }) => !$isStacked && 'flex: 1 1 0%; min-width: 0px;'}
 `;
 
 /** A card of labelled values, which the user can select and copy. */

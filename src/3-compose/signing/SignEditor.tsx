@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useReplyPresence, type Fax } from '../../api';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
-import { IconButton } from '../../components/IconButton';
+import { HeaderButton } from '../../components/screen/HeaderButton';
 import { Screen } from '../../components/screen/Screen';
 import { rotatePage, useAppDispatch, type ComposeDraft } from '../../store';
 import { ContextBar } from './ContextBar';
@@ -23,7 +23,8 @@ interface SignEditorProps {
   draft: ComposeDraft | undefined;
   /** Defaults to the first page that has marks. */
   initialPageNumber?: number;
-  onContinue(draftId: string): void;
+  /** `saveDraft` stores the pages as they are shown, and returns the ID of the draft. */
+  onContinue(saveDraft: () => string): void;
   onClose(): void;
 }
 
@@ -84,8 +85,7 @@ export function SignEditor({
       onDismiss={onClose}
       isScrollable={false}
       actions={
-        <IconButton
-          icon="arrow-undo-outline"
+        <HeaderButton
           label="Undo"
           isDisabled={!signedPages.canUndo}
           onPress={() => showPage(signedPages.undoChange() ?? pageNumber)}
@@ -104,7 +104,7 @@ export function SignEditor({
                 onPress={() => setIsChoosingPages(true)}
               />
             )}
-            <Button label="Continue" onPress={() => onContinue(signedPages.saveDraft())} />
+            <Button label="Continue" onPress={() => onContinue(signedPages.saveDraft)} />
           </ButtonRow>
         </>
       }

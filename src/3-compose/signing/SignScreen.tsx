@@ -2,22 +2,38 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Screen } from '../../components/screen/Screen';
+import { useConfirm } from '../../components/sheet/useConfirm';
 import { showToast } from '../../components/toast/toastQueue';
 import { PagePlaceholder } from '../../components/viewer/PagePlaceholder';
 import { useDrafts, useFax } from '../../store';
 import type { ScreenProps } from '../../utils/routes';
 import { SIGN_TITLE, SignEditor } from './SignEditor';
 
+const UNSIGNED_QUESTION = {
+  title: 'Continue without signing?',
+  message: "You haven't added anything to these pages.",
+  confirmLabel: 'Continue anyway',
+  cancelLabel: 'Go back and sign',
+};
+
 /** Resolves its route parameters to a fax and its reply draft, which `SignEditor` then edits. */
 export function SignScreen({ navigation, route }: ScreenProps<'Sign'>): ReactElement {
   const { faxId, draftId, pageNumber } = route.params;
   const { fax, isDeleted, error, refetch } = useFax(faxId);
+  const confirm = useConfirm();
   const draft = useDrafts()
     .filter(({ id, replyToFaxId }) => (draftId ? id === draftId : replyToFaxId === faxId))
     .at(-1);
 
   // This returns to Compose when Compose opened this screen, and replaces this screen otherwise.
   const openCompose = (id: string): void => navigation.popTo('Compose', { draftId: id });
+
+  async function confirmAndContinue(saveDraft: () => string): Promise<void> {
+    const isMarked = draft?.sourcePages?.some(({ marks }) => marks.length > 0);
+    if (isMarked || (await confirm(UNSIGNED_QUESTION))) {
+      openCompose(saveDraft());
+    }
+  }
 
   function closeEditor(): void {
     navigation.goBack();
@@ -32,7 +48,7 @@ export function SignScreen({ navigation, route }: ScreenProps<'Sign'>): ReactEle
         fax={fax}
         draft={draft}
         initialPageNumber={pageNumber}
-        onContinue={openCompose}
+        onContinue={confirmAndContinue}
         onClose={closeEditor}
       />
     );

@@ -11,7 +11,7 @@ export const MAX_POINT_COUNT = 1000;
 const MIN_POINT_SPACING = 1;
 const MIN_INK_LENGTH = 24;
 
-const SMOOTHING_PASS_COUNT = 2;
+const SMOOTHING_PASS_COUNT = 3;
 const FRACTION_DIGIT_COUNT = 4;
 
 export const signatureSchema = z.object({
