@@ -21,7 +21,8 @@ const (
 	attachmentTimeout = 90 * time.Second
 	// maxConcurrentAttachments leaves a PDF renderer free for other requests.
 	maxConcurrentAttachments = 3
-	// maxComposedBytes stays within a 100 MB provider request after base64 encoding.
+	// maxComposedBytes covers the PDF and the TIFF together. It bounds their memory, and stays within a
+	// 100 MB provider request after base64 encoding.
 	maxComposedBytes = 64 << 20
 )
 
@@ -40,9 +41,12 @@ type Attachment struct {
 	Data []byte
 }
 
-// Composed is a fax that is ready to send. RenderPage on PDF shows exactly what is transmitted.
+// Composed is a fax that is ready to send.
 type Composed struct {
-	PDF       []byte
+	// PDF is what is transmitted.
+	PDF []byte
+	// TIFF has the same pixels, and renders many times faster.
+	TIFF      []byte
 	PageCount int
 }
 
@@ -79,11 +83,12 @@ func (p *Processor) Compose(ctx context.Context, composition Composition) (Compo
 	if err != nil {
 		return Composed{}, err
 	}
-	pdf, err := writeFlatPDF(slices.Concat(cover.render(pageCount), sourcePages, attachmentPages))
+	pages := slices.Concat(cover.render(pageCount), sourcePages, attachmentPages)
+	pdf, err := writeFlatPDF(pages)
 	if err != nil {
 		return Composed{}, fmt.Errorf("write PDF: %w", err)
 	}
-	return Composed{PDF: pdf, PageCount: pageCount}, nil
+	return Composed{PDF: pdf, TIFF: writeTIFF(pages), PageCount: pageCount}, nil
 }
 
 func (p *Processor) countAttachmentPages(ctx context.Context, attachments []Attachment) (int, error) {
@@ -143,7 +148,7 @@ func (p *Processor) renderAttachment(ctx context.Context, data []byte, byteCount
 			return nil, errMalformed
 		}
 		pages[pageIndex] = encodePage(page.Center(selectPaperSize(page.Size())))
-		if byteCount.Add(int64(len(pages[pageIndex].png))) > maxComposedBytes {
+		if byteCount.Add(int64(len(pages[pageIndex].png)+len(pages[pageIndex].group4))) > maxComposedBytes {
 			return nil, errComposedTooLarge
 		}
 	}

@@ -42,6 +42,19 @@ func TestOutboundSamplesComposeAsTheManifestSays(t *testing.T) {
 	}
 }
 
+func TestComposedTIFFHasThePixelsOfThePDF(t *testing.T) {
+	t.Parallel()
+	composition := attachData("grey.pdf", buildPDF(1, "0 0 595 842", "0.5 g 100 100 300 300 re f", ""))
+	composition.CoverSheet = &document.CoverSheet{Message: "Enclosed."}
+
+	composed := compose(t, composition)
+
+	for pageNumber := 1; pageNumber <= 2; pageNumber++ {
+		expected, actual := renderPage(t, composed.PDF, pageNumber), renderPage(t, composed.TIFF, pageNumber)
+		assert.True(t, assert.ObjectsAreEqual(expected, actual), "page %d differs", pageNumber)
+	}
+}
+
 func TestA4PageIsSentOnA4Paper(t *testing.T) {
 	t.Parallel()
 	composed := compose(t, attachData("a4.pdf", buildPDF(1, "0 0 595 842", "", "")))

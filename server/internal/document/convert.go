@@ -9,6 +9,7 @@ import (
 	"codeberg.org/go-pdf/fpdf"
 
 	"faxroom/server/internal/document/bitmap"
+	"faxroom/server/internal/document/ccitt"
 	"faxroom/server/internal/document/faxtiff"
 )
 
@@ -18,12 +19,12 @@ const imageInset = 0.01
 
 // encodedPage is a finished page, compressed so that hundreds fit in memory.
 type encodedPage struct {
-	png  []byte
-	size image.Point
+	png, group4 []byte
+	size        image.Point
 }
 
 func encodePage(page *bitmap.Bitmap) encodedPage {
-	return encodedPage{png: page.EncodePNG(), size: page.Size()}
+	return encodedPage{png: page.EncodePNG(), group4: ccitt.EncodeGroup4(page), size: page.Size()}
 }
 
 // ConvertToTIFF returns a TIFF or PDF as a multi-page TIFF. A TIFF is returned as it is.
@@ -64,6 +65,14 @@ func (p *Processor) visitPages(ctx context.Context, data []byte, visit func(page
 		visit(page.Bitmap)
 	}
 	return nil
+}
+
+func writeTIFF(pages []encodedPage) []byte {
+	var writer faxtiff.Writer
+	for _, page := range pages {
+		writer.AddEncodedPage(page.group4, page.size, dotsPerInch)
+	}
+	return writer.Bytes()
 }
 
 // writeFlatPDF returns a PDF in which each page is one image and nothing else.

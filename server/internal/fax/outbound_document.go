@@ -45,6 +45,9 @@ func (s *Service) storeComposed(ctx context.Context, change workspace.Change, fa
 	if err := s.storeDocument(ctx, change, faxID, document.FormatPDF, composed.PDF); err != nil {
 		return err
 	}
+	if err := s.storeDocument(ctx, change, faxID, document.FormatTIFF, composed.TIFF); err != nil {
+		return err
+	}
 	return s.indexOutboundFax(ctx, change, faxID)
 }
 
@@ -58,14 +61,14 @@ func (s *Service) readdressCover(ctx context.Context, fax openapi.Fax, toNumber 
 	if err != nil {
 		return "", document.Composed{}, err
 	}
-	previousPDF, err := s.loadDocument(ctx, fax)
+	previousDocument, err := s.loadDocument(ctx, fax)
 	if err != nil {
 		return "", document.Composed{}, err
 	}
 	outbound := *fax.Outbound
 	outbound.CoverText = new(strings.ReplaceAll(*outbound.CoverText, phone.Format(outbound.ToNumber), phone.Format(toNumber)))
 	outbound.ToNumber = toNumber
-	composition := document.Composition{CoverSheet: cover.buildCoverSheet(outbound), SourceFax: previousPDF}
+	composition := document.Composition{CoverSheet: cover.buildCoverSheet(outbound), SourceFax: previousDocument}
 	for pageNumber := previousCover.PageCount + 1; pageNumber <= fax.Pages; pageNumber++ {
 		composition.SourcePages = append(composition.SourcePages, document.SourcePage{PageNumber: pageNumber})
 	}

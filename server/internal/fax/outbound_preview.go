@@ -25,7 +25,7 @@ func (s *Service) CreatePreview(ctx context.Context, actor workspace.Actor, form
 		INSERT INTO outbound_previews (member_id, content_cipher) VALUES ($1, $2)
 		ON CONFLICT (member_id) DO UPDATE
 		SET id = excluded.id, content_cipher = excluded.content_cipher, created_at = excluded.created_at
-		RETURNING id`, actor.MemberID, s.Keyring.Encrypt(composed.PDF))
+		RETURNING id`, actor.MemberID, s.Keyring.Encrypt(composed.TIFF))
 	return openapi.OutboundPreview{ID: previewID, Pages: composed.PageCount}, err
 }
 

@@ -7,6 +7,7 @@ import (
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/database"
+	"faxroom/server/internal/document"
 	"faxroom/server/internal/efax"
 )
 
@@ -27,7 +28,7 @@ func (s *Service) submitAttempt(ctx context.Context, attempt sendAttempt) error 
 	if err != nil {
 		return err
 	}
-	pdf, err := s.loadDocument(ctx, fax)
+	pdf, err := s.loadDocumentPreferring(ctx, fax, document.FormatPDF)
 	if refusal, ok := errors.AsType[*apperror.Error](err); ok && refusal.Code == apperror.CodeInvalid {
 		return s.failAttempt(ctx, attempt, phaseFinished, refusal.Message)
 	}

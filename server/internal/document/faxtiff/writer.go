@@ -2,6 +2,7 @@ package faxtiff
 
 import (
 	"encoding/binary"
+	"image"
 
 	"faxroom/server/internal/document/bitmap"
 	"faxroom/server/internal/document/ccitt"
@@ -21,11 +22,16 @@ type Writer struct {
 
 // AddPage appends page, whose pixels are square at dotsPerInch.
 func (w *Writer) AddPage(page *bitmap.Bitmap, dotsPerInch int) {
+	w.AddEncodedPage(ccitt.EncodeGroup4(page), page.Size(), dotsPerInch)
+}
+
+// AddEncodedPage is AddPage for a page of size that ccitt.EncodeGroup4 has encoded as strip.
+func (w *Writer) AddEncodedPage(strip []byte, size image.Point, dotsPerInch int) {
 	byteOrder := binary.LittleEndian
 	if w.data == nil {
 		w.data, w.linkOffset = byteOrder.AppendUint32([]byte(littleEndianSignature), 0), len(littleEndianSignature)
 	}
-	stripOffset, strip := len(w.data), ccitt.EncodeGroup4(page)
+	stripOffset := len(w.data)
 	w.data = append(w.data, strip...)
 	w.data = append(w.data, make([]byte, len(w.data)%2)...) // Offsets must be even.
 
@@ -37,14 +43,14 @@ func (w *Writer) AddPage(page *bitmap.Bitmap, dotsPerInch int) {
 		value          int
 	}{
 		{tagNewSubfileType, typeLong, subfileTypePage},
-		{tagImageWidth, typeLong, page.Width},
-		{tagImageLength, typeLong, page.Height},
+		{tagImageWidth, typeLong, size.X},
+		{tagImageLength, typeLong, size.Y},
 		{tagBitsPerSample, typeShort, 1},
 		{tagCompression, typeShort, compressionGroup4},
 		{tagPhotometric, typeShort, photometricMinIsWhite},
 		{tagStripOffsets, typeLong, stripOffset},
 		{tagSamplesPerPixel, typeShort, 1},
-		{tagRowsPerStrip, typeLong, page.Height},
+		{tagRowsPerStrip, typeLong, size.Y},
 		{tagStripByteCounts, typeLong, len(strip)},
 		{tagXResolution, typeRational, resolutionOffset},
 		{tagYResolution, typeRational, resolutionOffset},
