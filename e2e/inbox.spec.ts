@@ -63,6 +63,21 @@ test('a swipe archives a fax, and Undo restores it', async ({ workspace, ownerAp
   await expect.poll(isArchived).toBe(false);
 });
 
+test('a swiped row closes on a tap, and opens its fax on the next', async ({
+  workspace,
+  ownerApp,
+}) => {
+  const fax = await workspace.deliverFax();
+  await swipeLeft(ownerApp, getFaxRow(ownerApp, fax));
+  await ownerApp.getButton('Archive').hover();
+  const { y, height } = (await getFaxRow(ownerApp, fax).boundingBox())!;
+
+  await ownerApp.page.mouse.click(40, y + height / 2);
+  await expect(ownerApp.getButton('Archive')).toBeHidden();
+
+  await openFax(ownerApp, fax);
+});
+
 test('a long press starts a selection, which archives together', async ({
   workspace,
   ownerApp,

@@ -65,7 +65,7 @@ function UnmemoizedInboxRow({
       onAction={name => onAction(name, fax)}
       openRowRef={openRowRef}
     >
-      {isSwiped => (
+      {isDragged => (
         <Container
           testID={`fax-row-${fax.id}`}
           role={isSelecting ? 'checkbox' : 'button'}
@@ -76,8 +76,8 @@ function UnmemoizedInboxRow({
             SELECT_ACTION,
           ]}
           onAccessibilityAction={event => runAccessibilityAction(event.nativeEvent.actionName)}
-          onPress={() => !isSwiped && (isSelecting ? toggleChecked() : onOpen(fax))}
-          onLongPress={() => !isSwiped && toggleChecked()}
+          onPress={() => !isDragged && (isSelecting ? toggleChecked() : onOpen(fax))}
+          onLongPress={() => !isDragged && toggleChecked()}
           $isSelected={isSelecting ? isChecked : isOpen}
           $isOutlined={isOpen && !isSelecting}
         >

@@ -6,6 +6,7 @@ import {
   useRef,
   useState,
 } from 'react';
+import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import styled, { useTheme } from 'styled-components/native';
 import type { SwipeAction } from '../api';
@@ -28,8 +29,8 @@ interface SwipeableRowProps {
   actions: RowAction[];
   onAction(name: SwipeAction): void;
   openRowRef: OpenRowRef;
-  /** `isSwiped` is true from the start of a swipe until the row has closed. */
-  children(isSwiped: boolean): ReactNode;
+  /** `isDragged` is true when the latest touch became a swipe, and so is not a press. */
+  children(isDragged: boolean): ReactNode;
 }
 
 const Buttons = styled.View<{ $count: number }>`
@@ -55,12 +56,15 @@ export function SwipeableRow({
   const { colors, radius } = useTheme();
   const rowRef = useRef<SwipeableMethods>(null);
   const [swipedItemId, setSwipedItemId] = useState<string>();
+  const [isDragged, setIsDragged] = useState(false);
   const isEnabled = actions.length > 0;
   const isSwiped = isEnabled && swipedItemId === itemId;
 
   useEffect(() => {
     if (swipedItemId !== undefined && !isSwiped) {
+      // `reset` skips the animation, and only `close` disables the row's tap-to-close gesture.
       rowRef.current?.reset();
+      rowRef.current?.close();
       setSwipedItemId(undefined);
     }
   }, [swipedItemId, isSwiped]);
@@ -71,6 +75,17 @@ export function SwipeableRow({
     }
     openRowRef.current = rowRef.current;
     setSwipedItemId(itemId);
+    setIsDragged(true);
+  }
+
+  function endSwipe(): void {
+    setSwipedItemId(undefined);
+    setIsDragged(false);
+  }
+
+  function observeTouchStart(): boolean {
+    setIsDragged(false);
+    return false;
   }
 
   function runAction(name: SwipeAction): void {
@@ -108,11 +123,11 @@ export function SwipeableRow({
       rightThreshold={BUTTON_WIDTH / 2}
       renderRightActions={renderButtons}
       onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={() => setSwipedItemId(undefined)}
+      onSwipeableClose={endSwipe}
       containerStyle={{ borderRadius: radius }}
       childrenContainerStyle={{ backgroundColor: colors.surface }}
     >
-      {children(isSwiped)}
+      <View onStartShouldSetResponderCapture={observeTouchStart}>{children(isDragged)}</View>
     </Swipeable>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import type { ApiError } from '../../api';
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { Skeleton } from '../Skeleton';
 import { Stack } from '../Stack';
 
+const CONTENT_STYLE = { flexGrow: 1 };
 const SKELETON_LINE_WIDTHS = ['40%', '100%', '100%', '85%', '100%', '60%'] as const;
 
 const Cover = styled.View`
@@ -56,7 +58,9 @@ export function PagePlaceholder({
   return (
     <Cover>
       {error ? (
-        <EmptyState {...describePageError(error, onRetry)} />
+        <ScrollView nestedScrollEnabled contentContainerStyle={CONTENT_STYLE}>
+          <EmptyState {...describePageError(error, onRetry)} />
+        </ScrollView>
       ) : (
         <Lines $gap={16} accessible role="progressbar" aria-label="Loading the page">
           <Skeleton width="65%" height={24} />

@@ -21,11 +21,11 @@ interface PageSurfaceProps {
 }
 
 // The padding keeps the controls off the page's last lines, where a form is signed.
-const Frame = styled(Fill)<{ $isFullScreen: boolean }>`
+const Frame = styled(Fill)<{ $isFullScreen: boolean; $isPaper: boolean }>`
   overflow: hidden;
   padding-bottom: ${({ $isFullScreen }) => ($isFullScreen ? 60 : 40)}px;
   border-radius: ${({ $isFullScreen }) => ($isFullScreen ? 0 : 4)}px;
-  background-color: ${({ theme, $isFullScreen }) => theme.colors[$isFullScreen ? 'background' : 'paper']};
+  background-color: ${({ theme, $isPaper }) => theme.colors[$isPaper ? 'paper' : 'background']};
 `;
 
 /** One web view, with its controls. */
@@ -44,6 +44,7 @@ export function PageSurface({
   const [loadCount, countLoad] = useReducer((count: number) => count + 1, 0);
   const [isZoomed, setIsZoomed] = useState(false);
   const [isShowingPage, setIsShowingPage] = useState(false);
+  const isCovered = error !== undefined || !isShowingPage;
   const description = `Page ${pageNumber} of ${pageCount}`;
 
   function postCommand(command: PageCommand): void {
@@ -78,7 +79,7 @@ export function PageSurface({
   };
 
   return (
-    <Frame $isFullScreen={isFullScreen}>
+    <Frame $isFullScreen={isFullScreen} $isPaper={!isFullScreen && !isCovered}>
       <WebView
         ref={webViewRef}
         html={PAGE_DOCUMENT}
@@ -87,7 +88,7 @@ export function PageSurface({
         accessibilityLabel={description}
         testID={isFullScreen ? 'full-screen-page' : 'fax-page'}
       />
-      {(error || !isShowingPage) && <PagePlaceholder error={error} onRetry={image.retry} />}
+      {isCovered && <PagePlaceholder error={error} onRetry={image.retry} />}
       <PageControls
         {...paging}
         tools={isFullScreen ? [zoomTool, ...tools] : tools}
