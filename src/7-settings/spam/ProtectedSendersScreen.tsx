@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   useAddExclusion,
   useExclusions,
@@ -10,6 +10,7 @@ import {
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { useContacts } from '../../components/contacts/ContactsProvider';
+import { useShowDialog } from '../../components/sheet/DialogProvider';
 import { showUndoToast } from '../../components/toast/toastQueue';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { formatQuantity, joinDetails } from '../../utils/text';
@@ -28,12 +29,30 @@ export function ProtectedSendersScreen(): ReactElement {
   const removeExclusion = useRemoveExclusion();
   const offerRestoration = useOfferRestoration();
   const runExclusively = useExclusiveAction();
-  const [openSheet, setOpenSheet] = useState<'number' | 'organisation'>();
+  const showDialog = useShowDialog();
 
-  async function addEntry(creation: ExclusionCreation): Promise<void> {
-    const { number, organisationNumbers, spamFaxCount } = await addExclusion.mutateAsync(creation);
-    setOpenSheet(undefined);
-    await offerRestoration(number ? [number] : organisationNumbers, spamFaxCount);
+  async function addEntry(kind: 'number' | 'organisation'): Promise<void> {
+    const entry = await showDialog<ExclusionEntry | undefined>(close => {
+      const saveEntry = (creation: ExclusionCreation): Promise<void> =>
+        addExclusion.mutateAsync(creation).then(close);
+      return kind === 'number' ? (
+        <NumberSheet
+          title="Protect a number"
+          message="Nobody on your team will be able to mark its faxes as spam."
+          submitLabel="Protect"
+          onSave={number => saveEntry({ number })}
+          onClose={() => close(undefined)}
+        />
+      ) : (
+        <OrganisationSheet onSave={saveEntry} onClose={() => close(undefined)} />
+      );
+    });
+    if (entry) {
+      await offerRestoration(
+        entry.number ? [entry.number] : entry.organisationNumbers,
+        entry.spamFaxCount,
+      );
+    }
   }
 
   async function removeEntry({
@@ -81,27 +100,14 @@ export function ProtectedSendersScreen(): ReactElement {
       }}
       footer={
         <ButtonRow>
-          <Button label="Add number" onPress={() => setOpenSheet('number')} />
+          <Button label="Add number" onPress={() => addEntry('number')} />
           <Button
             variant="outlined"
             label="Add organisation"
-            onPress={() => setOpenSheet('organisation')}
+            onPress={() => addEntry('organisation')}
           />
         </ButtonRow>
       }
-    >
-      {openSheet === 'number' && (
-        <NumberSheet
-          title="Protect a number"
-          message="Nobody on your team will be able to mark its faxes as spam."
-          submitLabel="Protect"
-          onSave={number => addEntry({ number })}
-          onClose={() => setOpenSheet(undefined)}
-        />
-      )}
-      {openSheet === 'organisation' && (
-        <OrganisationSheet onSave={addEntry} onClose={() => setOpenSheet(undefined)} />
-      )}
-    </SenderListPage>
+    />
   );
 }

@@ -19,7 +19,6 @@ interface SenderListPageProps<Entry> {
   renderEntry(entry: Entry): ReactNode;
   /** Shown only to the owner. */
   footer: ReactNode;
-  children: ReactNode;
 }
 
 const Header = styled(Stack)`
@@ -38,7 +37,6 @@ export function SenderListPage<Entry extends { id: string }>({
   emptyState,
   renderEntry,
   footer,
-  children,
 }: SenderListPageProps<Entry>): ReactElement {
   const ownerOnlyReason = useOwnerOnlyReason('this list');
 
@@ -61,7 +59,6 @@ export function SenderListPage<Entry extends { id: string }>({
           </Header>
         }
       />
-      {children}
     </SettingsPage>
   );
 }

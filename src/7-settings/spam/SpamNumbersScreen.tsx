@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   useAddSpamNumber,
   useCurrentMember,
@@ -8,6 +8,7 @@ import {
 } from '../../api';
 import { Button } from '../../components/Button';
 import { useContacts } from '../../components/contacts/ContactsProvider';
+import { useShowDialog } from '../../components/sheet/DialogProvider';
 import { showUndoToast } from '../../components/toast/toastQueue';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { formatDayAndMonth } from '../../utils/dates';
@@ -26,14 +27,29 @@ export function SpamNumbersScreen(): ReactElement {
   const removeSpamNumber = useRemoveSpamNumber();
   const offerRestoration = useOfferRestoration();
   const runExclusively = useExclusiveAction();
-  const [isAdding, setIsAdding] = useState(false);
+  const showDialog = useShowDialog();
 
-  async function addNumber(number: string): Promise<void> {
-    await addSpamNumber.mutateAsync({ number, organisation: getParty(number).organisation });
-    setIsAdding(false);
+  function addNumber(number: string): Promise<SpamNumber> {
+    return addSpamNumber.mutateAsync({ number, organisation: getParty(number).organisation });
   }
 
-  async function removeEntry({ id, number, spamFaxCount }: SpamNumber): Promise<void> {
+  function openNumberSheet(): void {
+    showDialog<void>(close => (
+      <NumberSheet
+        title="Add a spam number"
+        message="Its next faxes will go straight to Spam for the whole team."
+        submitLabel="Add"
+        onSave={number => addNumber(number).then(() => close())}
+        onClose={close}
+      />
+    ));
+  }
+
+  async function removeEntry({ id, number }: SpamNumber): Promise<void> {
+    // A fax may have arrived since the list was loaded.
+    const { data: entries } = await query.refetch();
+    const spamFaxCount = entries?.find(entry => entry.id === id)?.spamFaxCount ?? 0;
+
     if (await reportOutcome(removeSpamNumber.mutateAsync(id))) {
       showUndoToast('Number removed', () => reportOutcome(addNumber(number)));
       await offerRestoration([number], spamFaxCount);
@@ -69,17 +85,7 @@ export function SpamNumbersScreen(): ReactElement {
         title: 'No spam numbers',
         message: 'Faxes from a number on this list go straight to Spam, with no notification.',
       }}
-      footer={<Button icon="add" label="Add a number" onPress={() => setIsAdding(true)} />}
-    >
-      {isAdding && (
-        <NumberSheet
-          title="Add a spam number"
-          message="Its next faxes will go straight to Spam for the whole team."
-          submitLabel="Add"
-          onSave={addNumber}
-          onClose={() => setIsAdding(false)}
-        />
-      )}
-    </SenderListPage>
+      footer={<Button icon="add" label="Add a number" onPress={openNumberSheet} />}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import { MAX_FAX_COUNT, useRestoreSpamFaxes } from '../../api';
+import { hasFaxAccess, MAX_FAX_COUNT, useProfile, useRestoreSpamFaxes } from '../../api';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { formatBadgeCount, formatFaxCount } from '../../utils/text';
 import { reportOutcome } from '../shared/reportOutcome';
@@ -10,11 +10,12 @@ export function formatSpamFaxCount(count: number): string {
 
 /** Returns a function that offers to move the faxes of `numbers` out of Spam, if there are any. */
 export function useOfferRestoration(): (numbers: string[], spamFaxCount: number) => Promise<void> {
+  const canRestore = hasFaxAccess(useProfile().data);
   const confirm = useConfirm();
   const restoreSpamFaxes = useRestoreSpamFaxes();
 
   return async (numbers, spamFaxCount) => {
-    if (spamFaxCount === 0) {
+    if (spamFaxCount === 0 || !canRestore) {
       return;
     }
     const faxes = formatSpamFaxCount(spamFaxCount);
