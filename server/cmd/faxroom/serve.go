@@ -8,11 +8,16 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"runtime/debug"
 
 	"faxroom/server/internal/application"
 	"faxroom/server/internal/config"
 	"faxroom/server/internal/database"
 )
+
+// defaultMemoryLimit keeps garbage from taking the process past 1 GB. Without a limit, the heap
+// grows to twice its live size before it is collected.
+const defaultMemoryLimit = 600 << 20
 
 func (p process) serve(ctx context.Context, arguments []string) error {
 	if err := parseFlags(&flag.FlagSet{}, arguments); err != nil {
@@ -21,6 +26,9 @@ func (p process) serve(ctx context.Context, arguments []string) error {
 	settings, err := config.Load(p.getenv)
 	if err != nil {
 		return err
+	}
+	if p.getenv("GOMEMLIMIT") == "" {
+		debug.SetMemoryLimit(defaultMemoryLimit)
 	}
 	logger := slog.New(slog.NewJSONHandler(p.stdout, &slog.HandlerOptions{Level: settings.LogLevel}))
 	pool, err := p.connect(ctx)

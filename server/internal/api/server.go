@@ -37,6 +37,8 @@ type Server struct {
 	Bulletins     *bulletin.Service
 	Support       *support.Service
 	Notifications *notification.Service
+
+	uploads uploadBudget
 }
 
 // NewHandler returns the HTTP handler of the whole API.
@@ -53,7 +55,7 @@ func NewHandler(server *Server) http.Handler {
 	routes := openapi.HandlerWithOptions(operations, openapi.StdHTTPServerOptions{
 		BaseRouter: mux,
 		// The last one runs first.
-		Middlewares:      []openapi.MiddlewareFunc{server.requireAccess, server.limitRequests},
+		Middlewares:      []openapi.MiddlewareFunc{server.admitUploads, server.requireAccess, server.limitRequests},
 		ErrorHandlerFunc: server.writeDecodingError,
 	})
 	return server.observeRequests(server.recoverPanics(routes))

@@ -3,6 +3,7 @@ package document
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"runtime/debug"
 	"slices"
@@ -141,6 +142,9 @@ func (p *Processor) renderAttachment(ctx context.Context, data []byte, byteCount
 	pages := make([]encodedPage, file.countPages())
 	for pageIndex := range pages {
 		page, err := file.decodePage(ctx, pageIndex, fitPaper)
+		if errors.Is(err, errRendererBusy) || errors.Is(err, pdfrender.ErrNoInstance) {
+			return nil, err
+		}
 		if err != nil {
 			return nil, cmp.Or(context.Cause(ctx), err)
 		}

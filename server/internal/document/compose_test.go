@@ -57,14 +57,14 @@ func TestComposedTIFFHasThePixelsOfThePDF(t *testing.T) {
 
 func TestA4PageIsSentOnA4Paper(t *testing.T) {
 	t.Parallel()
-	composed := compose(t, attachData("a4.pdf", buildPDF(1, "0 0 595 842", "", "")))
+	composed := compose(t, attachData("a4.pdf", documenttest.BuildPDF(1, "0 0 595 842", "", "")))
 
 	assert.Equal(t, image.Pt(1686, 2385), renderPage(t, composed.PDF, 1).Rect.Size())
 }
 
 func TestLandscapePageIsFittedUprightWithoutCropping(t *testing.T) {
 	t.Parallel()
-	composed := compose(t, attachData("black.pdf", buildPDF(1, "0 0 792 612", "0 0 792 612 re f", "")))
+	composed := compose(t, attachData("black.pdf", documenttest.BuildPDF(1, "0 0 792 612", "0 0 792 612 re f", "")))
 
 	actual := findInkBounds(renderPage(t, composed.PDF, 1))
 	assert.InDelta(t, 1734, actual.Dx(), 1)
@@ -78,8 +78,8 @@ func TestPagesAreCoverSheetThenSourcePagesThenAttachments(t *testing.T) {
 		SourceFax:   documenttest.ReadFile(t, "inbound/short_last_page.tif"),
 		SourcePages: []document.SourcePage{{PageNumber: 2}},
 		Attachments: []document.Attachment{
-			{Name: "legal.pdf", Data: buildPDF(1, "0 0 612 1008", "", "")},
-			{Name: "a4.pdf", Data: buildPDF(1, "0 0 595 842", "", "")},
+			{Name: "legal.pdf", Data: documenttest.BuildPDF(1, "0 0 612 1008", "", "")},
+			{Name: "a4.pdf", Data: documenttest.BuildPDF(1, "0 0 595 842", "", "")},
 		},
 	})
 

@@ -21,13 +21,17 @@ var (
 	errTooManyPages      = errors.New("page count exceeds MaxPageCount")
 	errTooManyPixels     = errors.New("page exceeds MaxPagePixelCount or maxPageDecodeBytes")
 	errComposedTooLarge  = errors.New("rendered pages exceed maxComposedBytes")
+
+	errRendererBusy = apperror.New(apperror.CodeUnavailable, "The server is busy with other documents. Try again in a moment.")
 )
 
 // explainError turns an error that a document's content caused into a refusal, whose message starts
-// with subject. It returns any other error, and nil, unchanged.
+// with subject. A busy renderer is CodeUnavailable. Any other error, and nil, is returned unchanged.
 func explainError(err error, subject, field string) error {
 	code, cause := apperror.CodeUnreadableDocument, ""
 	switch {
+	case errors.Is(err, pdfrender.ErrNoInstance):
+		return errors.Join(errRendererBusy, err)
 	case errors.Is(err, errEmpty):
 		cause = "is empty."
 	case errors.Is(err, errNotFaxFormat):

@@ -2,11 +2,8 @@ package document_test
 
 import (
 	"bytes"
-	"encoding/binary"
-	"fmt"
 	"image"
 	"image/png"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -14,9 +11,7 @@ import (
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/document"
-	"faxroom/server/internal/document/bitmap"
 	"faxroom/server/internal/document/documenttest"
-	"faxroom/server/internal/document/faxtiff"
 )
 
 var processor = documenttest.GetProcessor()
@@ -79,46 +74,4 @@ func findInkBounds(page *image.Gray) image.Rectangle {
 		}
 	}
 	return bounds
-}
-
-func buildTIFF(pages ...*bitmap.Bitmap) []byte {
-	var writer faxtiff.Writer
-	for _, page := range pages {
-		writer.AddPage(page, 204)
-	}
-	return writer.Bytes()
-}
-
-// setTIFFTag overwrites the value of a tag in the first directory of a little-endian file.
-func setTIFFTag(t *testing.T, data []byte, tag uint16, value uint32) {
-	t.Helper()
-	directory := data[binary.LittleEndian.Uint32(data[4:]):]
-	for index := range int(binary.LittleEndian.Uint16(directory)) {
-		if entry := directory[2+12*index:]; binary.LittleEndian.Uint16(entry) == tag {
-			binary.LittleEndian.PutUint32(entry[8:], value)
-			return
-		}
-	}
-	require.Failf(t, "missing tag", "directory has no tag %d", tag)
-}
-
-// buildPDF returns a PDF whose pages share one content stream. Its form XObject /Form has formContent.
-// PDFium rebuilds the cross-reference table, which is left out.
-func buildPDF(pageCount int, mediaBox, content, formContent string) []byte {
-	var kids, pages strings.Builder
-	for index := range pageCount {
-		fmt.Fprintf(&kids, "%d 0 R ", 5+index)
-		fmt.Fprintf(&pages, "%d 0 obj <</Type/Page/Parent 2 0 R/Contents 3 0 R>> endobj\n", 5+index)
-	}
-	return fmt.Appendf(nil, `%%PDF-1.4
-1 0 obj <</Type/Catalog/Pages 2 0 R>> endobj
-2 0 obj <</Type/Pages/Count %d/Kids[%s]/MediaBox[%s]/Resources<</XObject<</Form 4 0 R>>>>>> endobj
-3 0 obj <</Length %d>> stream
-%s
-endstream endobj
-4 0 obj <</Subtype/Form/BBox[%s]/Length %d>> stream
-%s
-endstream endobj
-%strailer <</Root 1 0 R>>
-%%%%EOF`, pageCount, kids.String(), mediaBox, len(content), content, mediaBox, len(formContent), formContent, pages.String())
 }

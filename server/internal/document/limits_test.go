@@ -2,8 +2,6 @@ package document_test
 
 import (
 	"context"
-	"encoding/binary"
-	"hash/crc32"
 	"image"
 	"slices"
 	"strings"
@@ -20,10 +18,6 @@ import (
 )
 
 const (
-	letterMediaBox = "0 0 612 792"
-
-	imageWidthTag      = 256
-	imageLengthTag     = 257
 	compressionTag     = 259
 	compressionJPEG    = 7
 	compressionDeflate = 8
@@ -31,42 +25,28 @@ const (
 
 var tinyPage = bitmap.New(image.Pt(8, 8))
 
-func buildPNGHeader(width, height uint32, bitDepth, colorType byte) []byte {
-	data := tinyPage.EncodePNG()
-	binary.BigEndian.PutUint32(data[16:], width)
-	binary.BigEndian.PutUint32(data[20:], height)
-	data[24], data[25] = bitDepth, colorType
-	binary.BigEndian.PutUint32(data[29:], crc32.ChecksumIEEE(data[12:29]))
-	return data
-}
-
 // buildSlowPDF returns a page that takes minutes to draw.
 func buildSlowPDF() []byte {
-	return buildPDF(1, letterMediaBox, strings.Repeat("/Form Do ", 300), strings.Repeat("0 0 m 612 0 l 612 792 l 0 700 l f ", 300))
+	return documenttest.BuildPDF(1, documenttest.LetterMediaBox, strings.Repeat("/Form Do ", 300), strings.Repeat("0 0 m 612 0 l 612 792 l 0 700 l f ", 300))
 }
 
 func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 	t.Parallel()
-	hugeTIFF := buildTIFF(tinyPage)
-	setTIFFTag(t, hugeTIFF, imageWidthTag, 0xFFFFFFFF)
-	setTIFFTag(t, hugeTIFF, imageLengthTag, 0xFFFFFFFF)
-	deflateTIFF := buildTIFF(bitmap.New(image.Pt(9000, 9000)))
-	setTIFFTag(t, deflateTIFF, compressionTag, compressionDeflate)
-	loopingTIFF := buildTIFF(tinyPage, tinyPage)
-	copy(loopingTIFF[len(loopingTIFF)-4:], loopingTIFF[4:8])
+	deflateTIFF := documenttest.BuildTIFF(bitmap.New(image.Pt(9000, 9000)))
+	documenttest.SetTIFFTag(t, deflateTIFF, compressionTag, compressionDeflate)
 
 	for name, testCase := range map[string]struct {
 		data            []byte
 		expectedCode    apperror.Code
 		expectedMessage string
 	}{
-		"huge.tif":        {hugeTIFF, apperror.CodeTooLarge, "is too large"},
+		"huge.tif":        {documenttest.BuildHugeTIFF(t), apperror.CodeTooLarge, "is too large"},
 		"one_strip.tif":   {deflateTIFF, apperror.CodeTooLarge, "is too large"},
-		"huge.png":        {buildPNGHeader(10_001, 10_000, 1, 0), apperror.CodeTooLarge, "is too large"},
-		"deep_colour.png": {buildPNGHeader(10_000, 10_000, 16, 6), apperror.CodeTooLarge, "is too large"},
-		"loop.tif":        {loopingTIFF, apperror.CodeUnreadableDocument, "is damaged"},
-		"long.tif":        {buildTIFF(slices.Repeat([]*bitmap.Bitmap{tinyPage}, 501)...), apperror.CodeTooLarge, "has more than 500 pages"},
-		"long.pdf":        {buildPDF(10_000, letterMediaBox, "", ""), apperror.CodeTooLarge, "has more than 500 pages"},
+		"huge.png":        {documenttest.BuildPNGHeader(10_001, 10_000, 1, 0), apperror.CodeTooLarge, "is too large"},
+		"deep_colour.png": {documenttest.BuildPNGHeader(10_000, 10_000, 16, 6), apperror.CodeTooLarge, "is too large"},
+		"loop.tif":        {documenttest.BuildLoopingTIFF(), apperror.CodeUnreadableDocument, "is damaged"},
+		"long.tif":        {documenttest.BuildTIFF(slices.Repeat([]*bitmap.Bitmap{tinyPage}, 501)...), apperror.CodeTooLarge, "has more than 500 pages"},
+		"long.pdf":        {documenttest.BuildPDF(10_000, documenttest.LetterMediaBox, "", ""), apperror.CodeTooLarge, "has more than 500 pages"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			t.Parallel()
@@ -78,7 +58,7 @@ func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 
 func TestPageLimitCoversTheWholeFax(t *testing.T) {
 	t.Parallel()
-	composition := attachData("long.tif", buildTIFF(slices.Repeat([]*bitmap.Bitmap{tinyPage}, document.MaxPageCount)...))
+	composition := attachData("long.tif", documenttest.BuildTIFF(slices.Repeat([]*bitmap.Bitmap{tinyPage}, document.MaxPageCount)...))
 	composition.CoverSheet = &document.CoverSheet{}
 
 	_, err := processor.Compose(t.Context(), composition)
@@ -88,14 +68,14 @@ func TestPageLimitCoversTheWholeFax(t *testing.T) {
 
 func TestPosterSizedPDFPageIsRenderedAtLowerResolution(t *testing.T) {
 	t.Parallel()
-	actual := renderPage(t, buildPDF(1, "0 0 14400 14400", "", ""), 1)
+	actual := renderPage(t, documenttest.BuildPDF(1, "0 0 14400 14400", "", ""), 1)
 
 	assert.Equal(t, image.Pt(4000, 4000), actual.Rect.Size())
 }
 
 func TestSlowPDFIsRefusedAfterTheTimeout(t *testing.T) {
 	t.Parallel()
-	renderPage(t, buildPDF(1, "0 0 9 9", "", ""), 1) // Fills the compilation cache.
+	renderPage(t, documenttest.BuildPDF(1, "0 0 9 9", "", ""), 1) // Fills the compilation cache.
 	shortTimeoutProcessor := document.NewProcessor(document.Config{
 		CompilationCacheDirectory: documenttest.GetCompilationCacheDirectory(),
 		PDFTimeout:                200 * time.Millisecond,
@@ -112,17 +92,35 @@ func TestSlowPDFIsRefusedAfterTheTimeout(t *testing.T) {
 func TestPDFThatExhaustsMemoryIsRefused(t *testing.T) {
 	t.Parallel()
 	data := make([]byte, 256<<20)
-	copy(data, buildPDF(1, letterMediaBox, "", ""))
+	copy(data, documenttest.BuildPDF(1, documenttest.LetterMediaBox, "", ""))
 
 	_, err := processor.Compose(t.Context(), attachData("large.pdf", data))
 
 	assertRefusal(t, err, apperror.CodeUnreadableDocument, "“large.pdf” is too complex")
 }
 
+func TestPDFsThatOutgrowAStandardInstanceAreRenderedInTurn(t *testing.T) {
+	t.Parallel()
+	data := documenttest.BuildMemoryHungryPDF(24)
+	attachments := slices.Repeat([]document.Attachment{{Name: "scan.pdf", Data: data}}, 3)
+
+	composed := compose(t, document.Composition{Attachments: attachments})
+
+	require.Equal(t, 3, composed.PageCount)
+	assert.InDelta(t, 0.5, measureBlackFraction(renderPage(t, composed.PDF, 3), 0, 1), 0.05)
+}
+
+func TestPageThatExhaustsTheLargeInstanceIsRefused(t *testing.T) {
+	t.Parallel()
+	_, err := processor.Compose(t.Context(), attachData("large.pdf", documenttest.BuildMemoryHungryPDF(240)))
+
+	assertRefusal(t, err, apperror.CodeUnreadableDocument, "“large.pdf” is too complex")
+}
+
 func TestUnsupportedTIFFCompressionIsNotCalledDamage(t *testing.T) {
 	t.Parallel()
-	data := buildTIFF(tinyPage)
-	setTIFFTag(t, data, compressionTag, compressionJPEG)
+	data := documenttest.BuildTIFF(tinyPage)
+	documenttest.SetTIFFTag(t, data, compressionTag, compressionJPEG)
 
 	_, err := processor.Compose(t.Context(), attachData("scan.tif", data))
 

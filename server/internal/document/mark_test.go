@@ -30,7 +30,7 @@ func measureInk(page *image.Gray) fractionBounds {
 
 func measureMarkOnBlankPage(t *testing.T, mark document.Mark) fractionBounds {
 	t.Helper()
-	blankFax := buildTIFF(bitmap.New(image.Pt(1728, 2244)))
+	blankFax := documenttest.BuildTIFF(bitmap.New(image.Pt(1728, 2244)))
 	return measureInk(renderSourcePage(t, blankFax, document.SourcePage{PageNumber: 1, Marks: []document.Mark{mark}}))
 }
 
@@ -60,7 +60,7 @@ func TestRotationIsClockwise(t *testing.T) {
 	page := bitmap.New(image.Pt(1728, 2200))
 	page.FillRectangle(image.Rect(0, 0, 864, 220))
 	for rotation, expected := range map[int]fractionBounds{90: {0.9, 0, 1, 0.5}, 180: {0.5, 0.9, 1, 1}, 270: {0, 0.5, 0.1, 1}} {
-		actual := measureInk(renderSourcePage(t, buildTIFF(page), document.SourcePage{PageNumber: 1, Rotation: rotation}))
+		actual := measureInk(renderSourcePage(t, documenttest.BuildTIFF(page), document.SourcePage{PageNumber: 1, Rotation: rotation}))
 		assert.InDeltaSlice(t, expected, actual, 0.001, "rotation %d", rotation)
 	}
 }

@@ -6,6 +6,7 @@ import (
 	"bytes"
 	"cmp"
 	"context"
+	"errors"
 	"image"
 	"image/png"
 	"time"
@@ -23,7 +24,12 @@ const (
 	MaxPagePixelCount = 100_000_000
 )
 
+// MinLargeFileBytes is the size from which a stored file's memory is worth accounting for.
+const MinLargeFileBytes = 256 << 10
+
 const (
+	// sharedFileBytes is the total size of the large files that are loaded to render a page.
+	sharedFileBytes   = 32 << 20
 	defaultPDFTimeout = 15 * time.Second
 	thumbnailWidth    = 200
 	// maxThumbnailHeight narrows the thumbnail of a very long page.
@@ -44,6 +50,8 @@ type Config struct {
 type Processor struct {
 	pdfEngine    *pdfrender.Engine
 	decodeMemory *semaphore.Weighted
+	fileMemory   *semaphore.Weighted
+	largeMemory  *semaphore.Weighted
 }
 
 // Info describes a fax document.
@@ -63,15 +71,32 @@ type Page struct {
 
 // NewProcessor returns a Processor without doing any work.
 func NewProcessor(config Config) *Processor {
-	return &Processor{
-		pdfEngine:    pdfrender.NewEngine(config.CompilationCacheDirectory, cmp.Or(config.PDFTimeout, defaultPDFTimeout)),
+	processor := &Processor{
 		decodeMemory: semaphore.NewWeighted(sharedDecodeBytes),
+		fileMemory:   semaphore.NewWeighted(sharedFileBytes),
+		largeMemory:  semaphore.NewWeighted(1),
 	}
+	processor.pdfEngine = pdfrender.NewEngine(
+		config.CompilationCacheDirectory, cmp.Or(config.PDFTimeout, defaultPDFTimeout), processor.reserveLargeMemory)
+	return processor
 }
 
 // Close releases the PDF renderer. No call may be in progress.
 func (p *Processor) Close() error {
 	return p.pdfEngine.Close()
+}
+
+// ReserveFileMemory waits until a stored file of byteCount bytes may be loaded. A small file never
+// waits. Without it, every request that queues for a renderer would hold its own copy of the file.
+func (p *Processor) ReserveFileMemory(ctx context.Context, byteCount int64) (release func(), err error) {
+	if byteCount < MinLargeFileBytes {
+		return func() {}, nil
+	}
+	weight := min(byteCount, sharedFileBytes)
+	if err := p.fileMemory.Acquire(ctx, weight); err != nil {
+		return nil, errors.Join(errRendererBusy, err)
+	}
+	return func() { p.fileMemory.Release(weight) }, nil
 }
 
 // Inspect returns the format and page count of a TIFF or PDF without decoding its pixels.

@@ -65,7 +65,7 @@ func TestTruncatedPageShowsWhatArrivedAndIsWhiteBelow(t *testing.T) {
 func TestUnreadablePageLeavesTheOtherPagesReadable(t *testing.T) {
 	t.Parallel()
 	data := documenttest.ReadFile(t, "inbound/three_pages.tif")
-	setTIFFTag(t, data, imageWidthTag, 0)
+	documenttest.SetTIFFTag(t, data, documenttest.ImageWidthTag, 0)
 
 	_, err := processor.RenderPage(t.Context(), data, 1)
 

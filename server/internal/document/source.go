@@ -2,8 +2,10 @@ package document
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"image"
+	"runtime/debug"
 
 	"faxroom/server/internal/document/bitmap"
 )
@@ -11,9 +13,9 @@ import (
 const (
 	maxPageSideLength = 1 << 16
 	// sharedDecodeBytes is the memory that concurrent decodes share. A page that needs more, up to
-	// maxPageDecodeBytes, is decoded alone.
-	sharedDecodeBytes  = 160 << 20
-	maxPageDecodeBytes = 400 << 20
+	// maxPageDecodeBytes, waits in reserveLargeMemory.
+	sharedDecodeBytes  = 100 << 20
+	maxPageDecodeBytes = 320 << 20
 	// workingBytes covers the grey and black-and-white copies of a page at its output size.
 	workingBytes = 10 << 20
 )
@@ -76,11 +78,25 @@ func (p *Processor) reserveMemory(ctx context.Context, size image.Point, bitsPer
 	if byteCount > maxPageDecodeBytes {
 		return nil, errTooManyPixels
 	}
-	weight := min(byteCount+workingBytes, sharedDecodeBytes)
+	weight := byteCount + workingBytes
+	if weight > sharedDecodeBytes {
+		return p.reserveLargeMemory(ctx)
+	}
 	if err := p.decodeMemory.Acquire(ctx, weight); err != nil {
-		return nil, err
+		return nil, errors.Join(errRendererBusy, err)
 	}
 	return func() { p.decodeMemory.Release(weight) }, nil
+}
+
+// reserveLargeMemory admits one user at a time of hundreds of megabytes: a page beyond
+// sharedDecodeBytes, or the large PDFium instance.
+func (p *Processor) reserveLargeMemory(ctx context.Context) (release func(), err error) {
+	if err := p.largeMemory.Acquire(ctx, 1); err != nil {
+		return nil, errors.Join(errRendererBusy, err)
+	}
+	// The previous user's memory would otherwise still be resident beside the new one's.
+	debug.FreeOSMemory()
+	return func() { p.largeMemory.Release(1) }, nil
 }
 
 // selectStoredSize applies selectSize to a page whose stored pixels still have to be oriented.

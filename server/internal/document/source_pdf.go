@@ -12,8 +12,7 @@ import (
 const maxPDFPagePixelCount = 16_000_000
 
 type pdfSource struct {
-	processor *Processor
-	document  *pdfrender.Document
+	document *pdfrender.Document
 }
 
 func (p *Processor) openPDF(ctx context.Context, data []byte) (source, error) {
@@ -25,7 +24,7 @@ func (p *Processor) openPDF(ctx context.Context, data []byte) (source, error) {
 		document.Close()
 		return nil, errTooManyPages
 	}
-	return pdfSource{processor: p, document: document}, nil
+	return pdfSource{document: document}, nil
 }
 
 func (s pdfSource) countPages() int   { return s.document.PageCount }
@@ -42,11 +41,10 @@ func (s pdfSource) decodePage(ctx context.Context, pageIndex int, selectSize siz
 	}
 	scale := min(float64(dotsPerInch)/pointsPerInch, math.Sqrt(maxPDFPagePixelCount/(width*height)))
 	size := selectSize(roundSize(width*scale, height*scale))
-	release, err := s.processor.reserveMemory(ctx, size, 8)
-	if err != nil {
+	// The pixels are in the PDFium instance's own memory, so they need no reservation.
+	if err := checkPageSize(size); err != nil {
 		return decodedPage{}, err
 	}
-	defer release()
 	page, err := s.document.RenderPage(ctx, pageIndex, size)
 	return decodedPage{Bitmap: page}, err
 }

@@ -35,9 +35,40 @@ func (s *Service) loadDocumentPreferring(ctx context.Context, fax openapi.Fax, f
 	if err := s.ensureDocument(ctx, fax, format); err != nil {
 		return nil, err
 	}
+	return s.readDocument(ctx, fax.ID, format)
+}
+
+// renderDocumentPage is loadDocument and render, within the memory that page requests share.
+func (s *Service) renderDocumentPage(ctx context.Context, fax openapi.Fax, pageNumber int, render pageRenderer) (document.Page, error) {
+	if err := s.ensureDocument(ctx, fax, document.FormatTIFF); err != nil {
+		return document.Page{}, err
+	}
+	byteCount, err := s.getDocumentByteCount(ctx, fax.ID)
+	if err != nil {
+		return document.Page{}, err
+	}
+	release, err := s.Documents.ReserveFileMemory(ctx, byteCount)
+	if err != nil {
+		return document.Page{}, err
+	}
+	defer release()
+	content, err := s.readDocument(ctx, fax.ID, document.FormatTIFF)
+	if err != nil {
+		return document.Page{}, err
+	}
+	return render(ctx, content, pageNumber)
+}
+
+// getDocumentByteCount returns the size of the fax's largest stored document, or 0 if it has none.
+func (s *Service) getDocumentByteCount(ctx context.Context, faxID uuid.UUID) (int64, error) {
+	return database.QueryValue[int64](ctx, s.Pool,
+		`SELECT coalesce(max(octet_length(content_cipher)), 0) FROM fax_documents WHERE fax_id = $1`, faxID)
+}
+
+func (s *Service) readDocument(ctx context.Context, faxID uuid.UUID, format document.Format) ([]byte, error) {
 	contentCipher, err := database.QueryValue[[]byte](ctx, s.Pool, `
 		SELECT content_cipher FROM fax_documents WHERE fax_id = $1 ORDER BY page_count DESC, format = $2 DESC LIMIT 1`,
-		fax.ID, format)
+		faxID, format)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return nil, errFaxNotFound
 	}

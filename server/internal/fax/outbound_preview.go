@@ -31,6 +31,16 @@ func (s *Service) CreatePreview(ctx context.Context, actor workspace.Actor, form
 
 // RenderPreviewPage returns a page of the actor's preview as a PNG.
 func (s *Service) RenderPreviewPage(ctx context.Context, actor workspace.Actor, previewID uuid.UUID, pageNumber int) ([]byte, error) {
+	byteCount, err := database.QueryValue[int64](ctx, s.Pool,
+		`SELECT coalesce(max(octet_length(content_cipher)), 0) FROM outbound_previews WHERE member_id = $1`, actor.MemberID)
+	if err != nil {
+		return nil, err
+	}
+	release, err := s.Documents.ReserveFileMemory(ctx, byteCount)
+	if err != nil {
+		return nil, err
+	}
+	defer release()
 	contentCipher, err := database.QueryValue[[]byte](ctx, s.Pool,
 		`SELECT content_cipher FROM outbound_previews WHERE id = $1 AND member_id = $2`, previewID, actor.MemberID)
 	if errors.Is(err, pgx.ErrNoRows) {

@@ -36,11 +36,7 @@ func (s *Service) getPageImage(
 	// A retry to another number renders a new cover sheet, so the number is part of the variant.
 	variant := fmt.Sprintf("%s %d %s", sizeName, pageNumber, fax.RemoteNumber)
 	return s.PageCache.GetOrRender(ctx, faxID, variant, func(ctx context.Context) (document.Page, error) {
-		content, err := s.loadDocument(ctx, fax)
-		if err != nil {
-			return document.Page{}, err
-		}
-		return render(ctx, content, pageNumber)
+		return s.renderDocumentPage(ctx, fax, pageNumber, render)
 	})
 }
 

@@ -11,6 +11,10 @@ import (
 	"faxroom/server/internal/efax"
 )
 
+// Submitting takes several times a document's size in memory. Past maxSubmittingBytes on an
+// instance, a large document stays queued.
+const maxSubmittingBytes = 8 << 20
+
 // submitAttempt gives a queued attempt to the provider once it is its destination's turn.
 func (s *Service) submitAttempt(ctx context.Context, attempt sendAttempt) error {
 	if attempt.IsCancelRequested {
@@ -23,6 +27,15 @@ func (s *Service) submitAttempt(ctx context.Context, attempt sendAttempt) error 
 		)`, attempt.WorkspaceID, attempt.ToNumber, attempt.CreatedAt)
 	if err != nil || isDestinationBusy {
 		return err
+	}
+	byteCount, err := s.getDocumentByteCount(ctx, attempt.FaxID)
+	if err != nil {
+		return err
+	}
+	otherByteCount := s.submittingByteCount.Add(byteCount) - byteCount
+	defer s.submittingByteCount.Add(-byteCount)
+	if byteCount >= document.MinLargeFileBytes && otherByteCount >= maxSubmittingBytes {
+		return nil
 	}
 	fax, err := getFax(ctx, s.Pool, attempt.WorkspaceID, attempt.FaxID)
 	if err != nil {

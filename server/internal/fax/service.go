@@ -4,6 +4,7 @@ package fax
 
 import (
 	"log/slog"
+	"sync/atomic"
 	"time"
 
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -31,6 +32,9 @@ type Service struct {
 	PollInterval time.Duration
 	// Recognizer is nil when text recognition is unavailable.
 	Recognizer *ocr.Recognizer
+
+	// submittingByteCount is the size of the documents that this instance is submitting.
+	submittingByteCount atomic.Int64
 }
 
 // RegisterJobs adds the package's workers and schedules to s.Jobs.
