@@ -60,13 +60,16 @@ func (s *Service) advanceSend(ctx context.Context, sendJob *river.Job[job.Advanc
 func (s *Service) trackAttempt(ctx context.Context, attempt sendAttempt) error {
 	var sent efax.Fax
 	err := s.Workspaces.CallProvider(ctx, attempt.WorkspaceID, func(auth efax.Auth) (err error) {
+		var cancelErr error
 		if attempt.IsCancelRequested {
-			if err := s.Provider.Cancel(ctx, auth, attempt.ProviderFaxID); err != nil && !errors.Is(err, efax.ErrConflict) {
-				return err
-			}
+			cancelErr = s.Provider.Cancel(ctx, auth, attempt.ProviderFaxID)
 		}
+		// A failed cancellation must not hide the outcome, or the fax would stay in progress.
 		sent, err = s.Provider.GetMetadata(ctx, auth, attempt.ProviderFaxID)
-		return err
+		if err != nil || sent.Status.IsFinal() || errors.Is(cancelErr, efax.ErrConflict) {
+			return err
+		}
+		return cancelErr
 	})
 	switch {
 	case !sent.Status.IsFinal() && time.Since(attempt.SubmittedAt) > trackingTimeout:
