@@ -34,11 +34,14 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		config.MaxConns = defaultPoolSize
 	}
 	config.ConnConfig.RuntimeParams["timezone"] = "UTC"
-	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
-		return nil
+		// A host that vanishes in a transaction closes no connection. PostgreSQL would keep its
+		// locks, and so block a whole workspace, until TCP keepalive gave up hours later.
+		_, err := connection.Exec(ctx, `SET idle_in_transaction_session_timeout = '1min'`)
+		return err
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
