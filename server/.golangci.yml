@@ -1,4 +1,6 @@
 version: '2'
+run:
+  build-tags: [system, tesseract]
 linters:
   default: standard
   enable: [bodyclose, depguard, errorlint, misspell, unconvert, unparam]

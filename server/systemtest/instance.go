@@ -13,6 +13,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"faxroom/server/internal/api/apitest"
+	"faxroom/server/internal/document/documenttest"
 )
 
 // InstanceApplicationName is the application_name of every instance's database connections.
@@ -44,7 +45,7 @@ func (s *System) StartInstances(instanceCount int, overrides Variables) []*Insta
 	s.t.Helper()
 	instances := make([]*Instance, instanceCount)
 	for index := range instances {
-		instance := &Instance{system: s, overrides: overrides, directory: s.t.TempDir()}
+		instance := &Instance{system: s, overrides: overrides, directory: s.createCacheDirectory()}
 		instance.startProcess()
 		s.t.Cleanup(func() { <-instance.exited })
 		instances[index] = instance
@@ -53,6 +54,15 @@ func (s *System) StartInstances(instanceCount int, overrides Variables) []*Insta
 		instance.waitUntilServing()
 	}
 	return instances
+}
+
+// createCacheDirectory links to the tests' compiled PDF renderer, which saves seconds at each start.
+// Override CACHE_DIRECTORY for a cache that is entirely empty.
+func (s *System) createCacheDirectory() string {
+	directory, sharedDirectory := s.t.TempDir(), documenttest.GetCompilationCacheDirectory()
+	require.NoError(s.t, os.MkdirAll(sharedDirectory, 0o700))
+	require.NoError(s.t, os.Symlink(sharedDirectory, filepath.Join(directory, "pdfium")))
+	return directory
 }
 
 // Restart starts a stopped or killed instance again, on a new port.
