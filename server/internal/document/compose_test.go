@@ -44,7 +44,7 @@ func TestOutboundSamplesComposeAsTheManifestSays(t *testing.T) {
 
 func TestComposedTIFFHasThePixelsOfThePDF(t *testing.T) {
 	t.Parallel()
-	composition := attachData("grey.pdf", buildPDF(1, "0 0 595 842", "0.5 g 100 100 300 300 re f", ""))
+	composition := attachData("grey.pdf", documenttest.BuildPDF(1, "0 0 595 842", "0.5 g 100 100 300 300 re f", ""))
 	composition.CoverSheet = &document.CoverSheet{Message: "Enclosed."}
 
 	composed := compose(t, composition)
