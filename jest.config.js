@@ -11,6 +11,8 @@ const sharedConfig = {
 
 // The preset resolves modules for iOS. Screen tests run a second time, resolved for Android.
 module.exports = {
+  // A file's first test also transforms the modules that React Native loads lazily.
+  testTimeout: 60_000,
   projects: [
     { ...sharedConfig, displayName: 'ios' },
     {
