@@ -39,7 +39,7 @@ function FirstPage({ fax }: { fax: Fax }): ReactElement {
       {image ? (
         <Image
           accessible
-          alt="First page of the fax"
+          aria-label="First page of the fax"
           accessibilityIgnoresInvertColors
           source={{ uri: image.uri }}
           resizeMode="contain"
