@@ -29,7 +29,7 @@ interface SwipeableRowProps {
   actions: RowAction[];
   onAction(name: SwipeAction): void;
   openRowRef: OpenRowRef;
-  /** `isDragged` is true when the latest touch became a swipe, and so is not a press. */
+  /** `isDragged` is true when the latest touch opens or closes the row, and so is not a press. */
   children(isDragged: boolean): ReactNode;
 }
 
@@ -84,7 +84,10 @@ export function SwipeableRow({
   }
 
   function observeTouchStart(): boolean {
-    setIsDragged(false);
+    if (isSwiped) {
+      rowRef.current?.close();
+    }
+    setIsDragged(isSwiped);
     return false;
   }
 
