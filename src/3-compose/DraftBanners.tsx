@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import type { Fax } from '../api';
 import { Banner } from '../components/Banner';
 import { OfflineBanner } from '../components/OfflineBanner';
+import { dismissToast } from '../components/toast/toastQueue';
 import { updateDraft, useAppDispatch, type ComposeDraft } from '../store';
 import { useReplyConflict } from './useConfirmSecondReply';
 
@@ -27,6 +28,14 @@ export function DraftBanners({
 }: DraftBannersProps): ReactElement {
   const dispatch = useAppDispatch();
   const conflict = useReplyConflict(answeredFax ? [answeredFax] : []);
+  const { refusalMessage } = draft;
+
+  // The banner repeats the queue's toast, which would cover the attachments.
+  useEffect(() => {
+    if (refusalMessage) {
+      dismissToast(refusalMessage);
+    }
+  }, [refusalMessage]);
 
   return (
     <>
@@ -40,9 +49,7 @@ export function DraftBanners({
           }}
         />
       ) : null}
-      {draft.refusalMessage && !isFaxDeleted ? (
-        <Banner tone="danger" message={draft.refusalMessage} />
-      ) : null}
+      {refusalMessage && !isFaxDeleted ? <Banner tone="danger" message={refusalMessage} /> : null}
       {conflict ? <Banner icon="people-outline" message={conflict} /> : null}
       <OfflineBanner consequence="This will send when you're back." />
     </>

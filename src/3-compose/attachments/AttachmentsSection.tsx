@@ -47,6 +47,17 @@ export function AttachmentsSection({
           onRemove={() => removeFile(attachment.path)}
         />
       ))}
+      {problem && (
+        <Banner
+          tone="danger"
+          message={problem.message}
+          action={
+            problem.isPermissionDenied
+              ? { label: 'Open settings', onPress: () => contacts.openSettings() }
+              : undefined
+          }
+        />
+      )}
       <ButtonRow>
         {SOURCES.map(({ source, ...button }) => (
           <Button
@@ -59,17 +70,6 @@ export function AttachmentsSection({
           />
         ))}
       </ButtonRow>
-      {problem && (
-        <Banner
-          tone="danger"
-          message={problem.message}
-          action={
-            problem.isPermissionDenied
-              ? { label: 'Open settings', onPress: () => contacts.openSettings() }
-              : undefined
-          }
-        />
-      )}
     </>
   );
 }

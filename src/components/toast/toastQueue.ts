@@ -55,6 +55,13 @@ export function showErrorToast(message: string, action?: ToastContent['action'])
   enqueueToast({ message, action, isError: true });
 }
 
+/** Hides the visible toast if its text is `message`. */
+export function dismissToast(message: string): void {
+  if (queue[0]?.message === message) {
+    Toast.hide();
+  }
+}
+
 export function clearToasts(): void {
   queue = [];
   Toast.hide();
