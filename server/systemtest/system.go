@@ -87,7 +87,11 @@ func CreateDatabase(t testing.TB) string {
 	require.NoError(t, err)
 	t.Cleanup(func() {
 		defer connection.Close(context.Background())
-		_, err := connection.Exec(context.Background(), "DROP DATABASE "+name+" WITH (FORCE)")
+		// WITH (FORCE) is refused to a role that is not a superuser while autovacuum is connected.
+		_, err := connection.Exec(context.Background(),
+			`SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user`, name)
+		require.NoError(t, err)
+		_, err = connection.Exec(context.Background(), "DROP DATABASE "+name)
 		require.NoError(t, err)
 	})
 	databaseURL.Path = "/" + name
