@@ -10,7 +10,7 @@ export function BackgroundTasks(): ReactElement {
   useNotifications();
   return (
     <>
-      <ReplyPromptSheet />{' '}
+      <ReplyPromptSheet />
       <QueueFeedback
         onOpenDraft={draftId => navigation.navigate('Compose', { draftId })}
         onOpenBulkReply={faxIds => navigation.navigate('BulkReply', { faxIds })}

@@ -38,7 +38,6 @@ export function InboxTab(): ReactElement {
   const isSelecting = useIsSelecting();
   return (
     <BottomTabBarHeightContext value={isSelecting ? 0 : tabBarHeight}>
-      {' '}
       <Panes>
         <ListPane $isSplit={isSplit}>
           <InboxScreen

@@ -52,7 +52,7 @@ export function Root(): ReactElement {
               link={isGateShown ? null : link}
               onLinkHandled={clearLink}
             />
-          </ErrorBoundary>{' '}
+          </ErrorBoundary>
         </DialogProvider>
       </ToastProvider>
     </BiometricGate>
