@@ -73,6 +73,7 @@ CREATE TABLE senders (
     reply_fax_number text,
     PRIMARY KEY (workspace_id, number)
 );
+CREATE INDEX senders_organisation ON senders (workspace_id, lower(organisation));
 
 CREATE TABLE provider_polls (
     workspace_id     uuid PRIMARY KEY REFERENCES workspaces ON DELETE CASCADE,

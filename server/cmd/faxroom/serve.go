@@ -58,6 +58,11 @@ func (p process) serve(ctx context.Context, arguments []string) error {
 	if err := app.Start(ctx); err != nil {
 		return err
 	}
+	go func() {
+		if err := app.Faxes.Documents.CompilePDFRenderer(); err != nil {
+			logger.Error("PDF renderer is unavailable", "error", err)
+		}
+	}()
 	logger.InfoContext(ctx, "serving API", "address", listener.Addr().String())
 	return app.Serve(ctx, listener, app.Handler)
 }

@@ -80,6 +80,20 @@ func QueryValue[T any](ctx context.Context, querier Querier, sql string, argumen
 	return value, err
 }
 
+// InsertRows inserts rows in one statement, which costs far less than a statement for each.
+// columnNames is separated by commas, and is in the order of each row's values.
+func InsertRows(ctx context.Context, tx pgx.Tx, tableName, columnNames string, rows [][]any) error {
+	columns := strings.Fields(strings.ReplaceAll(columnNames, ",", " "))
+	_, err := tx.CopyFrom(ctx, pgx.Identifier{tableName}, columns, pgx.CopyFromRows(rows))
+	return err
+}
+
+// IsForeignKeyViolation reports whether a statement referred to a row that does not exist.
+func IsForeignKeyViolation(err error) bool {
+	postgresError, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && postgresError.Code == "23503"
+}
+
 // IsUniqueViolation reports whether err violates the unique constraint named constraintName.
 func IsUniqueViolation(err error, constraintName string) bool {
 	postgresError, ok := errors.AsType[*pgconn.PgError](err)

@@ -81,6 +81,11 @@ func NewProcessor(config Config) *Processor {
 	return processor
 }
 
+// CompilePDFRenderer does now the seconds of work that the first PDF would otherwise wait for.
+func (p *Processor) CompilePDFRenderer() error {
+	return p.pdfEngine.Compile()
+}
+
 // Close releases the PDF renderer. No call may be in progress.
 func (p *Processor) Close() error {
 	return p.pdfEngine.Close()

@@ -1,7 +1,6 @@
 package fax
 
 import (
-	"cmp"
 	"context"
 	"errors"
 	"slices"
@@ -22,38 +21,46 @@ func (s *Service) CreateBulkReply(ctx context.Context, actor workspace.Actor, id
 	if err != nil {
 		return openapi.BulkBatch{}, err
 	}
-	var batchID uuid.UUID
+	var batch openapi.BulkBatch
 	err = s.Workspaces.ApplyChange(ctx, actor.WorkspaceID, func(change workspace.Change) error {
-		err := change.QueryRow(ctx, `SELECT id FROM bulk_batches WHERE workspace_id = $1 AND idempotency_key = $2`,
-			actor.WorkspaceID, idempotencyKey).Scan(&batchID)
-		if !errors.Is(err, pgx.ErrNoRows) {
-			return err
+		batchID, err := database.QueryValue[uuid.UUID](ctx, change,
+			`SELECT id FROM bulk_batches WHERE workspace_id = $1 AND idempotency_key = $2`, actor.WorkspaceID, idempotencyKey)
+		if errors.Is(err, pgx.ErrNoRows) {
+			batchID, err = s.queueBulkReply(ctx, change, actor, cover, idempotencyKey, input)
 		}
-		batchID = uuid.New()
-		faxes, err := getFaxes(ctx, change, actor.WorkspaceID, input.FaxIDs)
 		if err != nil {
 			return err
 		}
-		outbounds, err := planBulkReply(actor, cover, batchID, faxes, input)
-		if err != nil {
-			return err
-		}
-		if err := refuseOvertakenReply(ctx, change, actor, input.FaxIDs, input.SeenVersion); err != nil {
-			return err
-		}
-		if _, err := change.Exec(ctx, `
-			INSERT INTO bulk_batches (id, workspace_id, idempotency_key, created_by, cover_text, fax_ids)
-			VALUES ($1, $2, $3, $4, $5, $6)`,
-			batchID, actor.WorkspaceID, idempotencyKey, actor.MemberID, input.CoverText, input.FaxIDs); err != nil {
-			return err
-		}
-		_, err = s.queueOutboundFaxes(ctx, change, actor, 1, outbounds...)
+		// After the commit, this read would compete with the jobs that render the cover sheets.
+		batch, err = getBulkReply(ctx, change, actor.WorkspaceID, batchID)
 		return err
 	})
+	return batch, err
+}
+
+func (s *Service) queueBulkReply(
+	ctx context.Context, change workspace.Change, actor workspace.Actor, cover coverContext, idempotencyKey uuid.UUID, input openapi.BulkReplyCreation,
+) (uuid.UUID, error) {
+	batchID := uuid.New()
+	faxes, err := getFaxes(ctx, change, actor.WorkspaceID, input.FaxIDs)
 	if err != nil {
-		return openapi.BulkBatch{}, err
+		return uuid.Nil, err
 	}
-	return s.GetBulkReply(ctx, actor, batchID)
+	outbounds, err := planBulkReply(actor, cover, batchID, faxes, input)
+	if err != nil {
+		return uuid.Nil, err
+	}
+	if err := refuseOvertakenReply(ctx, change, actor, input.FaxIDs, input.SeenVersion); err != nil {
+		return uuid.Nil, err
+	}
+	if _, err := change.Exec(ctx, `
+		INSERT INTO bulk_batches (id, workspace_id, idempotency_key, created_by, cover_text, fax_ids)
+		VALUES ($1, $2, $3, $4, $5, $6)`,
+		batchID, actor.WorkspaceID, idempotencyKey, actor.MemberID, input.CoverText, input.FaxIDs); err != nil {
+		return uuid.Nil, err
+	}
+	_, err = s.queueOutboundFaxes(ctx, change, actor, 1, outbounds...)
+	return batchID, err
 }
 
 // planBulkReply returns one outbound fax for each sender, filled with only that sender's values.
@@ -73,11 +80,7 @@ func planBulkReply(actor workspace.Actor, cover coverContext, batchID uuid.UUID,
 		}); index >= 0 {
 			recipient = input.Recipients[index]
 		}
-		typedNumber := cmp.Or(trimOptional(recipient.ToNumber), senderFaxes[0].RemoteNumber)
-		if typedNumber == "" {
-			return nil, apperror.NewInvalid("recipients", "One fax came from an unknown number. Enter a number to reply to.")
-		}
-		toNumber, err := actor.ParseNumber("recipients", typedNumber)
+		toNumber, err := selectReplyNumber(actor, trimOptional(recipient.ToNumber), senderFaxes[0])
 		if err != nil {
 			return nil, err
 		}
@@ -91,6 +94,17 @@ func planBulkReply(actor workspace.Actor, cover coverContext, batchID uuid.UUID,
 		outbounds = append(outbounds, outbound)
 	}
 	return outbounds, nil
+}
+
+func selectReplyNumber(actor workspace.Actor, typedNumber string, answered openapi.Fax) (string, error) {
+	switch {
+	case typedNumber != "":
+		return actor.ParseNumber("recipients", typedNumber)
+	case answered.RemoteNumber == "":
+		return "", apperror.NewInvalid("recipients", "One fax came from an unknown number. Enter a number to reply to.")
+	default:
+		return answered.RemoteNumber, nil
+	}
 }
 
 // groupBySender keeps the order of faxes. Each fax from an unknown sender is its own group.
@@ -109,16 +123,20 @@ func groupBySender(faxes []openapi.Fax) [][]openapi.Fax {
 
 // GetBulkReply returns a batch, whose state is derived from its outbound faxes.
 func (s *Service) GetBulkReply(ctx context.Context, actor workspace.Actor, batchID uuid.UUID) (openapi.BulkBatch, error) {
-	batch, err := database.QueryRow[openapi.BulkBatch](ctx, s.Pool,
+	return getBulkReply(ctx, s.Pool, actor.WorkspaceID, batchID)
+}
+
+func getBulkReply(ctx context.Context, querier database.Querier, workspaceID, batchID uuid.UUID) (openapi.BulkBatch, error) {
+	batch, err := database.QueryRow[openapi.BulkBatch](ctx, querier,
 		`SELECT id, created_by, cover_text, fax_ids, created_at FROM bulk_batches WHERE id = $1 AND workspace_id = $2`,
-		batchID, actor.WorkspaceID)
+		batchID, workspaceID)
 	if errors.Is(err, pgx.ErrNoRows) {
 		return openapi.BulkBatch{}, apperror.New(apperror.CodeNotFound, "This bulk reply is no longer available.")
 	}
 	if err != nil {
 		return openapi.BulkBatch{}, err
 	}
-	batch.OutboundFaxes, err = database.QueryRows[openapi.Fax](ctx, s.Pool, selectFaxes+`
+	batch.OutboundFaxes, err = database.QueryRows[openapi.Fax](ctx, querier, selectFaxes+`
 		FROM faxes WHERE faxes.id IN (SELECT fax_id FROM outbound_faxes WHERE bulk_batch_id = $1) ORDER BY faxes.id`, batchID)
 	batch.State = deriveBatchState(batch.OutboundFaxes)
 	return batch, err

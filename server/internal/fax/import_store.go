@@ -148,15 +148,13 @@ func applySpamRule(ctx context.Context, change workspace.Change, faxes []openapi
 }
 
 func insertReceivedFaxes(ctx context.Context, change workspace.Change, faxes []openapi.Fax) error {
-	var batch pgx.Batch
+	var rows [][]any
 	var events []openapi.AuditEvent
 	for _, fax := range faxes {
-		batch.Queue(`
-			INSERT INTO faxes (id, workspace_id, provider_fax_id, direction, remote_number, station_id, pages,
-				received_at, status, category, archived, hidden, version)
-			VALUES ($1, $2, $3, 'in', $4, $5, $6, $7, 'New', $8, $9, $10, $11)`,
-			fax.ID, fax.WorkspaceID, fax.ProviderFaxID, fax.RemoteNumber, fax.StationID, fax.Pages,
-			fax.ReceivedAt, fax.Category, fax.Archived, fax.Hidden, change.Version)
+		rows = append(rows, []any{
+			fax.ID, fax.WorkspaceID, fax.ProviderFaxID, openapi.FaxDirectionIn, fax.RemoteNumber, fax.StationID, fax.Pages,
+			fax.ReceivedAt, openapi.FaxStatusNew, fax.Category, fax.Archived, fax.Hidden, change.Version,
+		})
 		event := newEvent(openapi.AuditEventKindReceived, nil, fax)
 		event.At = fax.ReceivedAt
 		events = append(events, event)
@@ -165,7 +163,8 @@ func insertReceivedFaxes(ctx context.Context, change workspace.Change, faxes []o
 			events = append(events, event)
 		}
 	}
-	if err := change.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := database.InsertRows(ctx, change, "faxes", `id, workspace_id, provider_fax_id, direction, remote_number, station_id, pages,
+		received_at, status, category, archived, hidden, version`, rows); err != nil {
 		return err
 	}
 	if err := indexFaxes(ctx, change, faxes...); err != nil {

@@ -4,10 +4,10 @@ import (
 	"context"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
 
 	"faxroom/server/internal/audit"
+	"faxroom/server/internal/database"
 	"faxroom/server/internal/job"
 	"faxroom/server/internal/openapi"
 	"faxroom/server/internal/workspace"
@@ -17,7 +17,8 @@ import (
 // the faxes' IDs. Every fax in ReplyToFaxIDs becomes Replied.
 func (s *Service) queueOutboundFaxes(ctx context.Context, change workspace.Change, actor workspace.Actor, pageCount int, outbounds ...openapi.OutboundFax) ([]uuid.UUID, error) {
 	var (
-		batch   pgx.Batch
+		faxRows, attemptRows, outboundRows [][]any
+
 		faxIDs  []uuid.UUID
 		jobs    []river.InsertManyParams
 		events  []openapi.AuditEvent
@@ -27,20 +28,15 @@ func (s *Service) queueOutboundFaxes(ctx context.Context, change workspace.Chang
 		// Version 7 IDs keep the faxes of a batch in their order.
 		fax := openapi.Fax{ID: uuid.Must(uuid.NewV7()), RemoteNumber: outbound.ToNumber, Pages: pageCount}
 		attemptID := uuid.New()
-		batch.Queue(`
-			WITH fax AS (
-				INSERT INTO faxes (id, workspace_id, direction, remote_number, pages, received_at, status, category, version)
-				VALUES ($1, $2, 'out', $3, $4, $5, 'NewlySent', 'NewlySent', $6)
-			), attempt AS (
-				INSERT INTO send_attempts (id, workspace_id, fax_id, attempt_number, idempotency_key, requested_by, to_number)
-				VALUES ($7, $2, $1, 1, $8, $9, $3)
-			)
-			INSERT INTO outbound_faxes (fax_id, sent_by, sent_by_name, bulk_batch_id, recipient_name, recipient_organisation,
-				cover_text, attachment_names)
-			VALUES ($1, $9, $10, $11, $12, $13, $14, $15)`,
-			fax.ID, change.WorkspaceID, outbound.ToNumber, pageCount, outbound.CreatedAt, change.Version,
-			attemptID, outbound.IdempotencyKey, outbound.SentBy, outbound.SentByName, outbound.BulkBatchID,
-			outbound.RecipientName, outbound.RecipientOrganisation, outbound.CoverText, outbound.AttachmentNames)
+		faxRows = append(faxRows, []any{
+			fax.ID, change.WorkspaceID, openapi.FaxDirectionOut, outbound.ToNumber, pageCount, outbound.CreatedAt,
+			openapi.FaxStatusNewlySent, openapi.FaxCategoryNewlySent, change.Version,
+		})
+		attemptRows = append(attemptRows, []any{attemptID, change.WorkspaceID, fax.ID, 1, outbound.IdempotencyKey, outbound.SentBy, outbound.ToNumber})
+		outboundRows = append(outboundRows, []any{
+			fax.ID, outbound.SentBy, outbound.SentByName, outbound.BulkBatchID, outbound.RecipientName,
+			outbound.RecipientOrganisation, outbound.CoverText, outbound.AttachmentNames,
+		})
 
 		event := newEvent(openapi.AuditEventKindSendQueued, &actor, fax)
 		event.BulkBatchID = outbound.BulkBatchID
@@ -52,7 +48,16 @@ func (s *Service) queueOutboundFaxes(ctx context.Context, change workspace.Chang
 			replies = append(replies, reply)
 		}
 	}
-	if err := change.SendBatch(ctx, &batch).Close(); err != nil {
+	if err := database.InsertRows(ctx, change, "faxes",
+		`id, workspace_id, direction, remote_number, pages, received_at, status, category, version`, faxRows); err != nil {
+		return nil, err
+	}
+	if err := database.InsertRows(ctx, change, "send_attempts",
+		`id, workspace_id, fax_id, attempt_number, idempotency_key, requested_by, to_number`, attemptRows); err != nil {
+		return nil, err
+	}
+	if err := database.InsertRows(ctx, change, "outbound_faxes", `fax_id, sent_by, sent_by_name, bulk_batch_id, recipient_name,
+		recipient_organisation, cover_text, attachment_names`, outboundRows); err != nil {
 		return nil, err
 	}
 	if err := audit.Record(ctx, change, change.WorkspaceID, events...); err != nil {

@@ -51,16 +51,24 @@ func refuseOvertakenReply(ctx context.Context, change workspace.Change, actor wo
 
 // recordReplies stores replies, makes their faxes Replied and ends their authors' reply presence.
 func recordReplies(ctx context.Context, change workspace.Change, idempotencyKey *uuid.UUID, replies ...openapi.ReplyEvent) error {
-	var batch pgx.Batch
+	var rows [][]any
+	var faxIDs, memberIDs []uuid.UUID
 	for _, reply := range replies {
-		batch.Queue(`
-			WITH presence AS (DELETE FROM reply_presences WHERE fax_id = $2 AND member_id = $4)
-			INSERT INTO reply_events (`+replyEventColumns+`, workspace_id, idempotency_key, version)
-			SELECT $1, id, $3, $4, $5, $6, $7, $8, false, workspace_id, $9, $10 FROM faxes WHERE id = $2`,
-			reply.ID, reply.FaxID, reply.Method, reply.ByMember, reply.ByMemberName, reply.At,
-			reply.OutboundFaxID, reply.BulkBatchID, idempotencyKey, change.Version)
+		faxIDs, memberIDs = append(faxIDs, reply.FaxID), append(memberIDs, reply.ByMember)
+		rows = append(rows, []any{
+			reply.ID, reply.FaxID, reply.Method, reply.ByMember, reply.ByMemberName, reply.At, reply.OutboundFaxID,
+			reply.BulkBatchID, reply.IsFailed, change.WorkspaceID, idempotencyKey, change.Version,
+		})
 	}
-	if err := change.SendBatch(ctx, &batch).Close(); err != nil {
+	err := database.InsertRows(ctx, change, "reply_events", replyEventColumns+`, workspace_id, idempotency_key, version`, rows)
+	if database.IsForeignKeyViolation(err) {
+		return errFaxNotFound
+	}
+	if err != nil {
+		return err
+	}
+	if _, err := change.Exec(ctx, `DELETE FROM reply_presences WHERE (fax_id, member_id) IN (SELECT * FROM unnest($1::uuid[], $2::uuid[]))`,
+		faxIDs, memberIDs); err != nil {
 		return err
 	}
 	return applyReplies(ctx, change, replies, func(reply openapi.ReplyEvent, event *openapi.AuditEvent) {
@@ -123,9 +131,6 @@ func applyReplies(ctx context.Context, change workspace.Change, replies []openap
 		RETURNING faxes.id, remote_number, pages`, faxIDs, change.Version)
 	if err != nil {
 		return err
-	}
-	if len(updatedFaxes) != len(replies) {
-		return errFaxNotFound
 	}
 	events := make([]openapi.AuditEvent, len(replies))
 	for index, fax := range updatedFaxes {

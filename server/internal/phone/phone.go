@@ -85,16 +85,6 @@ func isInNationalFormat(text, region string) bool {
 		phonenumbers.NormalizeDigitsOnly(phonenumbers.Format(number, phonenumbers.NATIONAL))
 }
 
-// Format returns number for display, such as "+1 415 555 0100". Text that is not a number is
-// returned unchanged.
-func Format(number string) string {
-	parsed, err := phonenumbers.Parse(number, phonenumbers.UNKNOWN_REGION)
-	if err != nil {
-		return number
-	}
-	return strings.ReplaceAll(phonenumbers.Format(parsed, phonenumbers.INTERNATIONAL), "-", " ")
-}
-
 // GetRegion returns the region of number. An unassigned number gets the main region of its
 // country code, and text that is not a number gets "ZZ", for which Parse requires a plus sign.
 func GetRegion(number string) string {

@@ -58,10 +58,18 @@ func (e *Engine) Close() error {
 	return errors.Join(e.standardPool.Close(), e.largePool.Close(), e.cache.Close(context.Background()))
 }
 
-func (e *Engine) acquireInstance(ctx context.Context, isLarge bool) (pdfium.Pdfium, error) {
+// Compile returns once PDFium is compiled. Only the first call does the work.
+func (e *Engine) Compile() error {
 	e.compileOnce.Do(func() { e.compileErr = e.compileModule() })
 	if e.compileErr != nil {
-		return nil, fmt.Errorf("compile PDFium: %w", e.compileErr)
+		return fmt.Errorf("compile PDFium: %w", e.compileErr)
+	}
+	return nil
+}
+
+func (e *Engine) acquireInstance(ctx context.Context, isLarge bool) (pdfium.Pdfium, error) {
+	if err := e.Compile(); err != nil {
+		return nil, err
 	}
 	pool := e.standardPool
 	if isLarge {
