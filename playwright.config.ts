@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { defineConfig } from '@playwright/test';
 import { API_ADDRESS, API_URL, DATABASE_URL, METRO_PORT, METRO_URL } from './e2e/support/addresses';
 
@@ -17,6 +17,8 @@ export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
+  // Tesseract is optional for a developer. CI installs it.
+  grepInvert: spawnSync('tesseract', ['--version']).error ? /@tesseract/ : undefined,
   retries: 0,
   timeout: 90_000,
   expect: { timeout: 15_000 },

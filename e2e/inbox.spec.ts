@@ -100,19 +100,24 @@ test('a long press starts a selection, which archives together', async ({
   await expect(getFaxRow(ownerApp, unselected)).toBeHidden();
 });
 
-test('a search result opens at the page that matched', async ({ workspace, ownerApp }) => {
-  const fax = await workspace.deliverFax({ fixture: 'inbound/three_pages.tif' });
-  const countResults = async () =>
-    (await workspace.owner.api.get('/faxes', { params: { query: 'Whitlock' } })).data.faxes.length;
-  await expect.poll(countResults, { message: 'Text recognition', timeout: 60_000 }).toBe(1);
+test(
+  'a search result opens at the page that matched',
+  { tag: '@tesseract' },
+  async ({ workspace, ownerApp }) => {
+    const fax = await workspace.deliverFax({ fixture: 'inbound/three_pages.tif' });
+    const countResults = async () =>
+      (await workspace.owner.api.get('/faxes', { params: { query: 'Whitlock' } })).data.faxes
+        .length;
+    await expect.poll(countResults, { message: 'Text recognition', timeout: 60_000 }).toBe(1);
 
-  await ownerApp.getButton('Search').click();
-  await ownerApp.page.getByRole('searchbox').fill('whitl');
-  await expect(getFaxRow(ownerApp, fax)).toContainText(/Page 2 · .*Whitlock/);
-  await openFax(ownerApp, fax);
+    await ownerApp.getButton('Search').click();
+    await ownerApp.page.getByRole('searchbox').fill('whitl');
+    await expect(getFaxRow(ownerApp, fax)).toContainText(/Page 2 · .*Whitlock/);
+    await openFax(ownerApp, fax);
 
-  await waitForPage(ownerApp, 2, 3);
-});
+    await waitForPage(ownerApp, 2, 3);
+  },
+);
 
 test('an offline search finds a contact by name, and says what it covers', async ({
   workspace,
