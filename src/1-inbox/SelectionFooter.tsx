@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import type { Fax } from '../api';
 import { Button } from '../components/Button';
 import { ButtonRow } from '../components/ButtonRow';
-import { useContacts } from '../components/contacts/ContactsProvider';
 import { useUndoableUpdate } from '../components/faxActions/useUndoableUpdate';
 import { Note } from '../components/Note';
 import { clearSelection, useAppDispatch } from '../store';
@@ -14,13 +13,11 @@ export function SelectionFooter({ faxes }: { faxes: Fax[] }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const updateWithUndo = useUndoableUpdate();
-  const { getParty } = useContacts();
   const isEmpty = faxes.length === 0;
   const isArchived = !isEmpty && faxes.every(({ archived }) => archived);
   const replyProblem = findReplyProblem(faxes);
   // Unknown senders are never merged.
-  const senderCount = new Set(faxes.map(fax => getParty(fax.remoteNumber).replyFaxNumber || fax.id))
-    .size;
+  const senderCount = new Set(faxes.map(fax => fax.remoteNumber || fax.id)).size;
 
   function toggleArchived(): void {
     const outcome = isArchived ? 'moved to the Inbox' : 'archived';
