@@ -55,6 +55,15 @@ test('opening a 100-page fax loads only its first page and the next', async ({
   await workspace.owner.api.delete(`/faxes/${fax.id}`);
 });
 
+test('the page counter jumps to any page', async ({ workspace, ownerApp }) => {
+  await openFax(ownerApp, await workspace.deliverFax(THREE_PAGES));
+
+  await ownerApp.getButton('1 of 3, go to page').click();
+  await ownerApp.page.getByRole('radio', { name: '3' }).click();
+
+  await waitForPage(ownerApp, 3, 3);
+});
+
 test('a double tap zooms in, and another zooms out', async ({ workspace, ownerApp }) => {
   await openFax(ownerApp, await workspace.deliverFax());
   await waitForPage(ownerApp, 1, 1);

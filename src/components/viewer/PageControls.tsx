@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 import { Icon, type IconName } from '../Icon';
 import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { PageNumberSheet } from './PageNumberSheet';
 
 export interface PageTool {
   icon: IconName;
@@ -40,6 +42,11 @@ const Counter = styled(Text)<{ $isAlone: boolean }>`
   padding: 0px ${({ $isAlone }) => ($isAlone ? 12 : 0)}px;
 `;
 
+const CounterButton = styled(Touchable)`
+  align-items: center;
+  justify-content: center;
+`;
+
 /** Floats over the bottom of the page. */
 export function PageControls({
   pageNumber,
@@ -48,7 +55,24 @@ export function PageControls({
   tools,
   warning,
 }: PageControlsProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasSeveralPages = pageCount > 1;
+  const counter = (
+    <Counter
+      variant="label"
+      color="onPrimary"
+      aria-live="polite"
+      maxFontSizeMultiplier={1.3}
+      $isAlone={!hasSeveralPages}
+    >
+      {pageNumber} of {pageCount}
+    </Counter>
+  );
+
+  function selectPage(selectedPageNumber: number): void {
+    setIsSheetOpen(false);
+    onPageChange(selectedPageNumber);
+  }
 
   function renderStepButton(step: number, icon: IconName, label: string): ReactElement {
     const targetPageNumber = pageNumber + step;
@@ -77,15 +101,16 @@ export function PageControls({
       <View pointerEvents="box-none" style={styles.bar}>
         <Group $gap={0}>
           {hasSeveralPages && renderStepButton(-1, 'chevron-back', 'Previous page')}
-          <Counter
-            variant="label"
-            color="onPrimary"
-            aria-live="polite"
-            maxFontSizeMultiplier={1.3}
-            $isAlone={!hasSeveralPages}
-          >
-            {pageNumber} of {pageCount}
-          </Counter>
+          {hasSeveralPages ? (
+            <CounterButton
+              aria-label={`${pageNumber} of ${pageCount}, go to page`}
+              onPress={() => setIsSheetOpen(true)}
+            >
+              {counter}
+            </CounterButton>
+          ) : (
+            counter
+          )}
           {hasSeveralPages && renderStepButton(1, 'chevron-forward', 'Next page')}
         </Group>
         <Group $gap={0}>
@@ -94,6 +119,14 @@ export function PageControls({
           ))}
         </Group>
       </View>
+      {isSheetOpen && (
+        <PageNumberSheet
+          pageNumber={pageNumber}
+          pageCount={pageCount}
+          onSelect={selectPage}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </View>
   );
 }
