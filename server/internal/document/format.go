@@ -2,6 +2,7 @@ package document
 
 import (
 	"bytes"
+	"regexp"
 
 	"faxroom/server/internal/document/bitmap"
 	"faxroom/server/internal/document/faxtiff"
@@ -25,6 +26,18 @@ const (
 
 // maxPDFHeaderOffset is how far into a file PDF readers look for the header.
 const maxPDFHeaderOffset = 1024
+
+var pdfPageObjectPattern = regexp.MustCompile(`/Type\s*/Page\b`)
+
+// CountVisiblePDFPages counts the page objects of a PDF without the renderer. The result is only
+// an estimate, because objects can be compressed or unused. It is 0 for a file that is cut short or
+// is not a PDF.
+func CountVisiblePDFPages(data []byte) int {
+	if detectFormat(data) != FormatPDF || !bytes.HasSuffix(bytes.TrimSpace(data), []byte("%%EOF")) {
+		return 0
+	}
+	return len(pdfPageObjectPattern.FindAllIndex(data, MaxPageCount+1))
+}
 
 func detectFormat(data []byte) Format {
 	switch {

@@ -95,7 +95,7 @@ func (s *Service) fetchMissingDocument(ctx context.Context, fax openapi.Fax, for
 	if err != nil {
 		return err
 	}
-	pageCount, err := s.countReadablePages(ctx, content)
+	pageCount, err := s.countReadablePages(ctx, content, counts[document.FormatTIFF])
 	if err != nil {
 		return err
 	}
@@ -122,7 +122,12 @@ func (s *Service) fetchMissingDocument(ctx context.Context, fax openapi.Fax, for
 }
 
 // countReadablePages returns 0 for a document that cannot be opened or has no page that renders.
-func (s *Service) countReadablePages(ctx context.Context, content []byte) (int, error) {
+// tiffPageCount is that of the same fax's stored TIFF, or 0.
+func (s *Service) countReadablePages(ctx context.Context, content []byte, tiffPageCount int) (int, error) {
+	// A PDF that agrees with its TIFF is not opened, which saves a 40 MB renderer for each fax.
+	if tiffPageCount > 0 && document.CountVisiblePDFPages(content) == tiffPageCount {
+		return tiffPageCount, nil
+	}
 	info, err := s.Documents.Inspect(ctx, content)
 	if err == nil && info.Format == document.FormatTIFF {
 		// A TIFF with a valid directory can still use a compression that has no decoder.
