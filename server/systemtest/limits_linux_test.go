@@ -6,6 +6,7 @@ import (
 	"bufio"
 	"context"
 	"debug/elf"
+	"encoding/base64"
 	"encoding/binary"
 	"encoding/json"
 	"fmt"
@@ -22,11 +23,11 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
 	"faxroom/server/internal/auth"
 	"faxroom/server/internal/document"
 	"faxroom/server/internal/document/documenttest"
+	"faxroom/server/internal/encryption"
 	"faxroom/server/internal/openapi"
 	"faxroom/server/systemtest"
 )
@@ -170,12 +171,14 @@ func TestManyPagesOfLargeFaxAtOnceFitInMemory(t *testing.T) {
 	const pageCount = 50
 	deployment := startDeployment(t, nil)
 	defer deployment.startMonitor()()
-	largePDF := documenttest.BuildPDF(pageCount, "0 0 72 72", "", strings.Repeat(" ", 12<<20))
-	_, err := deployment.Provider.ReceiveFax(t.Context(), deployment.workspace.Account.UserID, simulator.InboundFax{Document: largePDF})
+	deployment.exchangeFaxes()
+	// Storing the PDF directly spares the simulator its conversion to TIFF.
+	key, err := base64.StdEncoding.DecodeString(deployment.Variables["ENCRYPTION_KEYS"])
 	require.NoError(t, err)
-	apitest.WaitUntil(t, "both documents are stored", func() bool { return deployment.CountRows("fax_documents") == 2 })
-	// Pages then come from the large PDF.
-	deployment.ExecSQL(`UPDATE fax_documents SET page_count = 1 WHERE format = 'tiff'`)
+	keyring, err := encryption.NewKeyring(key)
+	require.NoError(t, err)
+	largePDF := documenttest.BuildPDF(pageCount, "0 0 72 72", "", strings.Repeat(" ", 12<<20))
+	deployment.ExecSQL(`UPDATE fax_documents SET content_cipher = $1`, keyring.Encrypt(largePDF))
 	faxID := deployment.listFaxes("all")[0].ID
 
 	var pageNumber atomic.Int64
