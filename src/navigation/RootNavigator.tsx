@@ -5,7 +5,9 @@ import {
   type InitialState,
   type Theme,
 } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { SignInLinkScreen } from '../0-auth/SignInLinkScreen';
 import { PaywallScreen } from '../8-subscription/PaywallScreen';
@@ -18,6 +20,7 @@ import {
   SETTINGS_SCREENS,
   SETUP_SCREENS,
   SIGN_IN_SCREENS,
+  SLIDE_UP_ROUTES,
 } from './screens';
 import type { Stage } from './stage';
 
@@ -48,6 +51,16 @@ function useNavigationTheme(): Theme {
   );
 }
 
+function getAnimation(
+  routeName: keyof RootStackParamList,
+  isMotionReduced: boolean,
+): NativeStackNavigationOptions['animation'] {
+  if (isMotionReduced) {
+    return 'none';
+  }
+  return SLIDE_UP_ROUTES.includes(routeName) ? 'slide_from_bottom' : 'default';
+}
+
 export function RootNavigator({
   stage,
   initialState,
@@ -56,6 +69,7 @@ export function RootNavigator({
 }: RootNavigatorProps): ReactElement {
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const theme = useNavigationTheme();
+  const isMotionReduced = useReducedMotion();
   const [isReady, setIsReady] = useState(false);
   const hasWorkspace = stage === 'subscribed' || stage === 'noSubscription';
 
@@ -78,7 +92,12 @@ export function RootNavigator({
       initialState={initialState}
       onReady={() => setIsReady(true)}
     >
-      <RootStack.Navigator screenOptions={{ headerShown: false }}>
+      <RootStack.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          animation: getAnimation(route.name, isMotionReduced),
+        })}
+      >
         {stage === 'signedOut' && SIGN_IN_SCREENS}
         {stage === 'noWorkspace' && SETUP_SCREENS}
         {stage === 'subscribed' && FAX_SCREENS}

@@ -1,7 +1,4 @@
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from '@react-navigation/native-stack';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CheckEmailScreen } from '../0-auth/CheckEmailScreen';
 import { InvitationScreen } from '../0-auth/InvitationScreen';
 import { SetupScreen } from '../0-auth/SetupScreen';
@@ -37,7 +34,12 @@ export const RootStack = createNativeStackNavigator<RootStackParamList>();
 const { Screen } = RootStack;
 
 // Every screen is a card: a native modal would cover the toast host and the biometric gate.
-export const SLIDE_UP: NativeStackNavigationOptions = { animation: 'slide_from_bottom' };
+export const SLIDE_UP_ROUTES: (keyof RootStackParamList)[] = [
+  'Compose',
+  'Sign',
+  'BulkReply',
+  'BulkProgress',
+];
 
 export const SIGN_IN_SCREENS = (
   <>
@@ -63,17 +65,16 @@ export const FAX_SCREENS = (
     <Screen name="DeliveryConfirmation" component={DeliveryConfirmationScreen} />
 
     {/* Sending */}
-    <Screen name="Compose" component={ComposeScreen} options={SLIDE_UP} />
+    <Screen name="Compose" component={ComposeScreen} />
     {/* A back swipe would compete with dragging a mark. */}
-    <Screen name="Sign" component={SignScreen} options={{ ...SLIDE_UP, gestureEnabled: false }} />
+    <Screen name="Sign" component={SignScreen} options={{ gestureEnabled: false }} />
     <Screen name="OutboundPreview" component={OutboundPreviewScreen} />
     <Screen
       name="BulkReply"
       component={BulkReplyScreen}
-      options={SLIDE_UP}
       getId={({ params }) => [...params.faxIds].sort().join()}
     />
-    <Screen name="BulkProgress" component={BulkProgressScreen} options={SLIDE_UP} />
+    <Screen name="BulkProgress" component={BulkProgressScreen} />
 
     {/* Bulletins */}
     <Screen name="Bulletin" component={BulletinScreen} />
