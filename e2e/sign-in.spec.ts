@@ -14,7 +14,6 @@ async function requestLink(app: AppDriver, email: string): Promise<void> {
 
 async function enterCode(app: AppDriver, code: string): Promise<void> {
   await app.getField('8-digit code').fill(code);
-  await app.getButton('Sign in').click();
 }
 
 test('a new user signs in by the e-mailed link and reaches Setup', async ({

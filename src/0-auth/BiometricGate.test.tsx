@@ -73,3 +73,14 @@ test('setting the clock back in the background locks the app', async () => {
 
   expect(screen.getByText('Faxroom is locked')).toBeOnTheScreen();
 });
+
+test('a device without a passcode is warned only once', async () => {
+  const controls = await renderUnlocked();
+  controls.setState({ biometricsResult: 'noPasscode' });
+  await switchAwayAndBack(LOCK_TIMEOUT_MS);
+  await userEvent.press(screen.getByRole('button', { name: 'Continue without a lock' }));
+
+  await switchAwayAndBack(LOCK_TIMEOUT_MS);
+
+  expect(screen.getByLabelText('Note')).toBeOnTheScreen();
+});

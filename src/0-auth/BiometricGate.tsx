@@ -21,6 +21,7 @@ const Content = styled(Fill)<{ $isHidden: boolean }>`
  */
 export function BiometricGate({ isLocked, onUnlock, children }: BiometricGateProps): ReactElement {
   const [wasUnlocked, setWasUnlocked] = useState(false);
+  const [isWarningAccepted, setIsWarningAccepted] = useState(false);
   if (!isLocked && !wasUnlocked) {
     setWasUnlocked(true);
   }
@@ -31,7 +32,14 @@ export function BiometricGate({ isLocked, onUnlock, children }: BiometricGatePro
       </Content>
       {isLocked && (
         <DialogProvider>
-          <LockScreen onUnlock={onUnlock} />
+          <LockScreen
+            isWarningAccepted={isWarningAccepted}
+            onAcceptWarning={() => {
+              setIsWarningAccepted(true);
+              onUnlock();
+            }}
+            onUnlock={onUnlock}
+          />
         </DialogProvider>
       )}
     </>

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequestSignIn } from '../api';
 import { Button } from '../components/Button';
@@ -10,6 +11,7 @@ import { HeroScreen } from '../components/screen/HeroScreen';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { showErrorToast, showToast } from '../components/toast/toastQueue';
+import { useLatestCallback } from '../components/useLatestCallback';
 import { useSignIn } from '../store';
 import type { ScreenProps } from '../utils/routes';
 
@@ -26,11 +28,21 @@ export function CheckEmailScreen({ navigation, route }: ScreenProps<'CheckEmail'
   const signIn = useSignIn();
   const requestSignIn = useRequestSignIn();
 
-  const submit = form.handleSubmit(({ code }) => {
-    if (!signIn.isPending) {
-      signIn.mutate({ email, code }, { onError: error => showFormError(form, error) });
+  const submit = useLatestCallback(
+    form.handleSubmit(({ code }) => {
+      if (!signIn.isPending) {
+        signIn.mutate({ email, code }, { onError: error => showFormError(form, error) });
+      }
+    }),
+  );
+
+  // A complete code submits itself, because the number pad on iOS has no return key.
+  const completeCode = SCHEMA.safeParse(useWatch({ control: form.control })).data?.code;
+  useEffect(() => {
+    if (completeCode) {
+      submit();
     }
-  });
+  }, [completeCode, submit]);
 
   function resendMail(): void {
     requestSignIn.mutate(email, {

@@ -20,7 +20,18 @@ function useBackToExit(): void {
   }, []);
 }
 
-export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
+interface LockScreenProps {
+  /** True once the user has chosen to continue on a device without a passcode. */
+  isWarningAccepted: boolean;
+  onAcceptWarning(): void;
+  onUnlock(): void;
+}
+
+export function LockScreen({
+  isWarningAccepted,
+  onAcceptWarning,
+  onUnlock,
+}: LockScreenProps): ReactElement {
   const { biometrics } = useServices();
   const confirmSignOut = useConfirmSignOut();
   const [status, setStatus] = useState<AuthenticationResult | 'prompting'>('prompting');
@@ -29,12 +40,12 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
   const authenticate = useCallback(async () => {
     setStatus('prompting');
     const result = await biometrics.authenticate('Unlock Faxroom');
-    if (result === 'success') {
+    if (result === 'success' || (result === 'noPasscode' && isWarningAccepted)) {
       onUnlock();
     } else {
       setStatus(result);
     }
-  }, [biometrics, onUnlock]);
+  }, [biometrics, isWarningAccepted, onUnlock]);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -50,7 +61,7 @@ export function LockScreen({ onUnlock }: { onUnlock(): void }): ReactElement {
         message="This device has no passcode, so anyone who picks it up can read your team's faxes. Add one in the device's settings, and Faxroom will lock itself."
         actions={signOutButton}
       >
-        <Button label="Continue without a lock" onPress={() => onUnlock()} />
+        <Button label="Continue without a lock" onPress={() => onAcceptWarning()} />
       </HeroScreen>
     );
   }
