@@ -20,7 +20,7 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import { showErrorToast } from '../components/toast/toastQueue';
 import { formatDateRange, toTimeBounds, type DateRange } from './dateRange';
 import { DeletedLogList } from './DeletedLogList';
-import { KindFilterBar, type KindFilter } from './KindFilterBar';
+import { KindFilterBar, KindFilterButton, type KindFilter } from './KindFilterBar';
 import { MemberFilterButton } from './MemberFilterButton';
 import { TimelineList } from './TimelineList';
 import { usePickDateRange } from './usePickDateRange';
@@ -83,6 +83,7 @@ export function ActivityScreen(): ReactElement {
               }
             />
           )}
+          {view === 'timeline' && <KindFilterButton value={group} onChange={setGroup} />}
           <IconButton
             icon={dateRange ? 'calendar' : 'calendar-outline'}
             label="Choose dates"

@@ -1,20 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { AuditEventGroup } from '../api';
-import { FilterBar, type FilterOption } from '../components/FilterBar';
-import { FilterButton } from '../components/FilterButton';
+import { FilterBar } from '../components/FilterBar';
+import { IconButton } from '../components/IconButton';
 import type { Option } from '../components/sheet/OptionSheet';
 import { usePickOption } from '../components/sheet/usePickOption';
 
 export type KindFilter = AuditEventGroup | 'all';
 
-const COMMON_OPTIONS: FilterOption<KindFilter>[] = [
-  { value: 'all', label: 'All' },
-  { value: 'replies', label: 'Replies' },
-  { value: 'status', label: 'Status' },
-  { value: 'spam', label: 'Spam' },
-];
+const COMMON_KINDS: KindFilter[] = ['all', 'replies', 'status', 'spam'];
 
-const OTHER_OPTIONS: Option<KindFilter>[] = [
+// The other kinds precede the common ones, so that a selected one is on screen without scrolling.
+const KIND_OPTIONS: Option<KindFilter>[] = [
+  { value: 'all', label: 'All', icon: 'list-outline', caption: 'Everything your team did' },
   {
     value: 'sending',
     label: 'Sending',
@@ -33,35 +30,43 @@ const OTHER_OPTIONS: Option<KindFilter>[] = [
     icon: 'download-outline',
     caption: 'Faxes downloaded and logs exported',
   },
+  {
+    value: 'replies',
+    label: 'Replies',
+    icon: 'arrow-undo-outline',
+    caption: 'By fax, phone and text',
+  },
+  { value: 'status', label: 'Status', icon: 'eye-outline', caption: 'Faxes opened and put away' },
+  { value: 'spam', label: 'Spam', icon: 'ban-outline', caption: 'Spam faxes and numbers' },
 ];
 
-interface KindFilterBarProps {
+interface KindFilterProps {
   value: KindFilter;
   onChange(value: KindFilter): void;
-  /** Shown after the common kinds, so that it is on screen without scrolling. */
-  children: ReactNode;
 }
 
-export function KindFilterBar({ value, onChange, children }: KindFilterBarProps): ReactElement {
-  const pickOption = usePickOption();
-  const otherOption = OTHER_OPTIONS.find(option => option.value === value);
+/** Shows the common kinds, then `children`. Another kind is shown only while it is selected. */
+export function KindFilterBar(props: KindFilterProps & { children: ReactNode }): ReactElement {
+  const options = KIND_OPTIONS.filter(
+    ({ value }) => COMMON_KINDS.includes(value) || value === props.value,
+  );
+  return <FilterBar label="Kinds" options={options} {...props} />;
+}
 
-  async function pickOtherKind(): Promise<void> {
-    onChange(
-      (await pickOption({ title: 'More kinds', options: OTHER_OPTIONS, selectedValue: value })) ??
-        value,
-    );
+/** Offers every kind. */
+export function KindFilterButton({ value, onChange }: KindFilterProps): ReactElement {
+  const pickOption = usePickOption();
+
+  async function pickKind(): Promise<void> {
+    const kind = await pickOption({ title: 'Show', options: KIND_OPTIONS, selectedValue: value });
+    onChange(kind ?? value);
   }
 
   return (
-    <FilterBar label="Kinds" options={COMMON_OPTIONS} value={value} onChange={onChange}>
-      {children}
-      <FilterButton
-        label={otherOption?.label ?? 'More kinds'}
-        isSelected={otherOption !== undefined}
-        trailingIcon="caret-down"
-        onPress={pickOtherKind}
-      />
-    </FilterBar>
+    <IconButton
+      icon={value === 'all' ? 'funnel-outline' : 'funnel'}
+      label="Choose what to show"
+      onPress={pickKind}
+    />
   );
 }
