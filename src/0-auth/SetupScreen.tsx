@@ -79,7 +79,7 @@ export function SetupScreen({ navigation }: ScreenProps<'Setup'>): ReactElement 
     >
       <NarrowColumn $gap={20}>
         <Stack>
-          <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+          <Text variant="screenTitle" role="heading">
             Connect your{'\n'}fax account
           </Text>
           <Text variant="secondary">

@@ -26,12 +26,8 @@ const Line = styled(Text)`
   flex: 1 1 0%;
 `;
 
-const Footer = styled(Row)`
-  margin-top: 4px;
-`;
-
 const Chips = styled(Row)`
-  flex: 1 1 0%;
+  margin-top: 4px;
   column-gap: 6px;
 `;
 
@@ -40,7 +36,7 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
   // The time moves to its own line where it would leave no room for a whole number.
   const isCompact = useIsCompact();
   const isSelecting = isChecked !== undefined;
-  const assignee = assigneeName ? <Avatar name={assigneeName} size={22} /> : null;
+  const assignee = assigneeName ? <Avatar name={assigneeName} size={20} /> : null;
   return (
     <Stack>
       <Row $gap={12}>
@@ -57,6 +53,7 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
             <Line variant="secondary" numberOfLines={1}>
               {subtitle}
             </Line>
+            {!isCompact && assignee}
             {!isCompact && <Text variant="caption">{pageCount}</Text>}
           </Row>
           {isCompact && (
@@ -65,18 +62,15 @@ export function InboxRowContent({ fax, summary, isChecked }: InboxRowContentProp
               {assignee}
             </Row>
           )}
-          <Footer>
-            <Chips $gap={4} $wrap>
-              <StatusChip status={fax.status} />
-              {replyingLabel ? (
-                <Chip tone="warning" label={replyingLabel} />
-              ) : (
-                <CategoryChip category={fax.category} />
-              )}
-              {fax.archived && <Chip tone="muted" label="Archived" />}
-            </Chips>
-            {!isCompact && assignee}
-          </Footer>
+          <Chips $gap={4} $wrap>
+            <StatusChip status={fax.status} />
+            {replyingLabel ? (
+              <Chip tone="warning" label={replyingLabel} />
+            ) : (
+              <CategoryChip category={fax.category} />
+            )}
+            {fax.archived && <Chip tone="muted" label="Archived" />}
+          </Chips>
         </Fill>
       </Row>
       {fax.match && <SearchExcerpt match={fax.match} />}

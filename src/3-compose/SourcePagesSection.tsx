@@ -6,6 +6,7 @@ import type { Fax, SourcePage } from '../api';
 import { ActionRow } from '../components/ActionRow';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
+import { Row } from '../components/Row';
 import { SectionTitle } from '../components/SectionTitle';
 import { Text } from '../components/Text';
 import { showUndoToast } from '../components/toast/toastQueue';
@@ -71,19 +72,21 @@ function SignedPages({
 
   return (
     <View>
-      <ActionRow content={<SectionTitle title="Signed pages" />}>
-        <Button
-          variant="text"
-          label="Remove"
-          aria-label="Remove signed pages"
-          onPress={removePages}
-        />
-        <Button
-          variant="text"
-          label="Edit marks"
-          onPress={() => navigation.navigate('Sign', { faxId: fax.id, draftId })}
-        />
-      </ActionRow>
+      <SectionTitle title="Signed pages">
+        <Row $wrap>
+          <Button
+            variant="text"
+            label="Remove"
+            aria-label="Remove signed pages"
+            onPress={removePages}
+          />
+          <Button
+            variant="text"
+            label="Edit marks"
+            onPress={() => navigation.navigate('Sign', { faxId: fax.id, draftId })}
+          />
+        </Row>
+      </SectionTitle>
       <FlatList
         {...PAGE_STRIP_PROPS}
         tabIndex={0}

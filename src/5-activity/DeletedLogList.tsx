@@ -8,6 +8,7 @@ import { CategoryChip } from '../components/FaxChips';
 import { Fill } from '../components/Fill';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Row';
+import { RowTitle } from '../components/RowTitle';
 import { Stack } from '../components/Stack';
 import { Text } from '../components/Text';
 import { formatDate, formatTime } from '../utils/dates';
@@ -18,7 +19,7 @@ const TitleRow = styled(Row)`
   justify-content: space-between;
 `;
 
-const Title = styled(Text)`
+const Title = styled(RowTitle)`
   max-width: 100%;
 `;
 
@@ -34,7 +35,7 @@ function DeletedFaxCard({ entry }: { entry: DeletedFaxLog }): ReactElement {
     <Card accessible testID="deleted-fax">
       <Stack $gap={2}>
         <TitleRow $wrap $gap={4}>
-          <Title variant="rowTitle">{displayName}</Title>
+          <Title>{displayName}</Title>
           <CategoryChip category={entry.category} />
         </TitleRow>
         <Text variant="secondary">

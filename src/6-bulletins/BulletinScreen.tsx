@@ -33,7 +33,7 @@ function BulletinArticle({ bulletin }: { bulletin: Bulletin }): ReactElement {
         <Chip label={label} icon={icon} tone={tone} />
         <Text variant="caption">{formatDate(bulletin.publishedAt)}</Text>
       </Row>
-      <Text variant="screenTitle" color="text" role="heading" maxFontSizeMultiplier={1.4}>
+      <Text variant="screenTitle" color="text" role="heading">
         {bulletin.title}
       </Text>
       <Rule />

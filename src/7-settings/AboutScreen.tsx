@@ -27,9 +27,7 @@ export function AboutScreen({ navigation }: ScreenProps<'About'>): ReactElement 
     <Screen title="About" onDismiss={navigation.goBack}>
       <Masthead>
         <TrayIllustration size={112} />
-        <Text variant="screenTitle" maxFontSizeMultiplier={1.4}>
-          Faxroom
-        </Text>
+        <Text variant="screenTitle">Faxroom</Text>
         <Text variant="caption">Version {version}</Text>
       </Masthead>
       <RowGroup>

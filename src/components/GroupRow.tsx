@@ -40,8 +40,17 @@ const Labels = styled.View`
   padding: 14px 0px 13px;
 `;
 
-const Value = styled(Text)`
-  max-width: 50%;
+// A value that does not fit beside its label moves below it, so that neither breaks in a word.
+const LabelLine = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  column-gap: 12px;
+`;
+
+const LineText = styled(Text)`
+  flex-shrink: 1;
 `;
 
 export function GroupRow({
@@ -62,14 +71,12 @@ export function GroupRow({
       {leading}
       {icon && <Icon name={icon} color={isDestructive ? 'danger' : 'accent'} />}
       <Labels>
-        <Text color={isDestructive ? 'danger' : 'text'}>{label}</Text>
+        <LabelLine>
+          <LineText color={isDestructive ? 'danger' : 'text'}>{label}</LineText>
+          {value ? <LineText variant="caption">{value}</LineText> : null}
+        </LabelLine>
         {caption ? <Text variant="caption">{caption}</Text> : null}
       </Labels>
-      {value ? (
-        <Value variant="caption" align="right">
-          {value}
-        </Value>
-      ) : null}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
     </>

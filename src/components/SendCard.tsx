@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { useIsCompact } from '../theme/useIsCompact';
 import { Card } from './Card';
 import { Chip, type ChipProps } from './Chip';
+import { RowTitle } from './RowTitle';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -28,7 +29,7 @@ const TitleRow = styled.View`
 `;
 
 // In a compact layout, the chip moves below a title that leaves it no room.
-const Title = styled(Text)<{ $isCompact: boolean }>`
+const Title = styled(RowTitle)<{ $isCompact: boolean }>`
   flex: 1 1 ${({ $isCompact }) => ($isCompact ? 'auto' : '0%')};
 `;
 
@@ -50,7 +51,7 @@ export function SendCard({
   const summary = (
     <>
       <TitleRow>
-        <Title variant="rowTitle" numberOfLines={2} $isCompact={isCompact}>
+        <Title numberOfLines={2} $isCompact={isCompact}>
           {title}
         </Title>
         {chip && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { TextProps as NativeTextProps } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../theme/colors';
-import { MAX_FONT_SCALE, type TextVariant } from '../theme/typography';
+import { MAX_FONT_SCALE, TITLE_FONT_SCALES, type TextVariant } from '../theme/typography';
 
 type Alignment = 'left' | 'center' | 'right';
 
@@ -26,7 +26,7 @@ const StyledText = styled.Text<{ $variant: TextVariant; $color?: ColorName; $ali
 export function Text({ variant = 'body', color, align, ...props }: TextProps): ReactElement {
   return (
     <StyledText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={TITLE_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
       $variant={variant}
       $color={color}
       $align={align}

@@ -36,3 +36,12 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+
+/** Titles start large, so they stop growing before their words break. */
+export const TITLE_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.4,
+  headline: 1.4,
+  emptyTitle: 1.4,
+  headerTitle: 1.5,
+  rowTitle: 1.5,
+};

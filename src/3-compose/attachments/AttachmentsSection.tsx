@@ -5,7 +5,7 @@ import { ButtonRow } from '../../components/ButtonRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useServices } from '../../services';
 import { removeAttachment, useAppDispatch, type ComposeDraft } from '../../store';
-import { formatMegabytes, joinDetails } from '../../utils/text';
+import { formatByteSize, formatMegabytes, joinDetails } from '../../utils/text';
 import { MAX_ATTACHMENT_BYTES, MAX_ATTACHMENT_COUNT, sumSizes } from './attachmentLimits';
 import { AttachmentRow } from './AttachmentRow';
 import type { AttachmentPicker } from './useAttachmentPicker';
@@ -29,7 +29,7 @@ export function AttachmentsSection({
   const { contacts } = useServices();
   const usage = joinDetails(
     `${attachments.length} of ${MAX_ATTACHMENT_COUNT}`,
-    `${formatMegabytes(sumSizes(attachments))} of ${formatMegabytes(MAX_ATTACHMENT_BYTES)} MB`,
+    `${formatByteSize(sumSizes(attachments))} of ${formatMegabytes(MAX_ATTACHMENT_BYTES)} MB`,
   );
 
   function removeFile(path: string): void {

@@ -3,6 +3,7 @@ import styled from 'styled-components/native';
 import { Fill } from '../../components/Fill';
 import { Icon } from '../../components/Icon';
 import { Note } from '../../components/Note';
+import { RowTitle } from '../../components/RowTitle';
 import { Text } from '../../components/Text';
 import { TouchableCard } from '../../components/TouchableCard';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
@@ -30,7 +31,7 @@ export function RecipientCard({
   return (
     <Container accessibilityHint="Changes the fax number" onPress={onEdit}>
       <Fill>
-        <Text variant="rowTitle">{party.displayName}</Text>
+        <RowTitle>{party.displayName}</RowTitle>
         {toNumber ? (
           <Text variant="caption">
             {joinDetails(destination, describeAnsweredCount(faxIds.length))}

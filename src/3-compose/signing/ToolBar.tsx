@@ -51,6 +51,7 @@ export function ToolBar({ activeTool, isDisabled, onChange }: ToolBarProps): Rea
               color={isActive ? 'onAccent' : 'textSecondary'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.3}
             >
               {label}
             </Text>

@@ -34,9 +34,7 @@ function StatusSummary({ workspace }: { workspace: Workspace }): ReactElement {
         <Icon name={icon} size={26} color={tone} />
       </Circle>
       <Fill>
-        <Text variant="headline" maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
+        <Text variant="headline">{label}</Text>
         <Text variant="caption">{message}</Text>
       </Fill>
     </StatusCard>

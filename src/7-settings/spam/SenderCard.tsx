@@ -4,6 +4,7 @@ import { Circle } from '../../components/Circle';
 import { Fill } from '../../components/Fill';
 import { Icon, type IconName } from '../../components/Icon';
 import { Row } from '../../components/Row';
+import { RowTitle } from '../../components/RowTitle';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
 import { RemoveButton } from '../shared/RemoveButton';
@@ -30,7 +31,7 @@ export function SenderCard({
           <Icon name={icon} size={18} color={iconColor} />
         </Circle>
         <Fill>
-          <Text variant="rowTitle">{title}</Text>
+          <RowTitle>{title}</RowTitle>
           <Text variant="caption">{caption}</Text>
         </Fill>
         {onRemove && <RemoveButton name={title} onPress={onRemove} />}

@@ -42,7 +42,9 @@ export function MemberCard({ member, isCurrent, onManage }: MemberCardProps): Re
           {role === 'owner' && <Chip label="Owner" tone="accent" />}
           {isCurrent && <Chip label="You" />}
         </Row>
-        <Text variant="caption">{isInvited ? "Hasn't joined yet" : invitedEmail}</Text>
+        <Text variant="caption" numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75}>
+          {isInvited ? "Hasn't joined yet" : invitedEmail}
+        </Text>
       </Fill>
       {onManage && <Icon name="ellipsis-horizontal" />}
     </Row>

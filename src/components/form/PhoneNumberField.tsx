@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { findCountry } from '../../utils/countries';
 import { changeCountry, formatAsYouType, type PhoneNumberInput } from '../../utils/phoneNumbers';
@@ -19,8 +20,9 @@ const Inputs = styled(Row)`
   align-items: flex-end;
 `;
 
-const NumberSlot = styled.View`
-  flex: 1 1 160px;
+// With large text the number takes a line of its own, where all of it can be checked.
+const NumberSlot = styled.View<{ $fontScale: number }>`
+  flex: 1 1 ${({ $fontScale }) => 160 * $fontScale}px;
 `;
 
 /** Validate its value with `phoneNumberSchema`, and create one with `toPhoneNumberInput`. */
@@ -35,6 +37,7 @@ export function PhoneNumberField({
   ...props
 }: PhoneNumberFieldProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const hasError = Boolean(errorMessage);
   return (
     <FieldFrame label={label} isLabelHidden={isLabelHidden} hint={hint} errorMessage={errorMessage}>
@@ -46,7 +49,7 @@ export function PhoneNumberField({
           hasError={hasError}
           onPress={() => setIsSheetOpen(true)}
         />
-        <NumberSlot>
+        <NumberSlot $fontScale={fontScale}>
           <UnderlinedInput
             aria-label={label}
             inputMode="tel"

@@ -10,7 +10,6 @@ export function HeroTitle({ title }: { title: string }): ReactElement {
       color="heading"
       role="heading"
       align="center"
-      maxFontSizeMultiplier={1.4}
     >
       {title}
     </Text>

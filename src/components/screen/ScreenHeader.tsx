@@ -52,7 +52,7 @@ export function ScreenHeader({
           ))}
       </Side>
       {title ? (
-        <Title variant="headerTitle" align="center" role="heading" maxFontSizeMultiplier={1.5}>
+        <Title variant="headerTitle" align="center" role="heading">
           {title}
         </Title>
       ) : null}

@@ -48,7 +48,7 @@ export function TabScreen({
           <Header>
             <Row $gap={0}>
               <Fill>
-                <Text variant="screenTitle" role="heading" maxFontSizeMultiplier={1.4}>
+                <Text variant="screenTitle" role="heading">
                   {title}
                 </Text>
               </Fill>
