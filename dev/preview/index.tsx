@@ -9,6 +9,7 @@ import { createFakeServices } from '../fakes';
 import { DevPanelOverlay } from '../panel/DevPanelOverlay';
 import { relayPushes } from '../relayPushes';
 import { createPanelTarget } from './createPanelTarget';
+import { createFontScaleSetter } from './fontScale';
 import { FramedPreview } from './FramedPreview';
 
 const MIN_FRAMED_WIDTH = 900;
@@ -22,6 +23,7 @@ function startFakeDevice(): Services {
   const { services, controls } = createFakeServices({ apiUrl, subscriptionApi });
   relayPushes(devApi, services.push, controls);
   window.fakeControls = controls;
+  window.setFontScale = createFontScaleSetter();
   return services;
 }
 

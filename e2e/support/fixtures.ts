@@ -13,6 +13,8 @@ export interface LaunchOptions {
   /** A session token. Without one, the app starts signed out. */
   token?: string;
   device?: Partial<DeviceState>;
+  /** Further keys and values of the device's storage. */
+  storage?: Record<string, string>;
   viewport?: { width: number; height: number };
 }
 
@@ -46,9 +48,10 @@ export const test = baseTest.extend<Fixtures>({
     const contexts: BrowserContext[] = [];
     const consoleProblems: string[] = [];
 
-    await provide(async ({ token, device = {}, viewport = defaultViewport } = {}) => {
+    await provide(async ({ token, device = {}, storage = {}, viewport = defaultViewport } = {}) => {
       const localStorage = [
         { name: DEVICE_STATE_KEY, value: JSON.stringify(device) },
+        ...Object.entries(storage).map(([name, value]) => ({ name, value })),
         ...(token ? [{ name: getSecureStorageKey('sessionToken'), value: token }] : []),
       ];
       const context = await browser.newContext({
