@@ -33,7 +33,8 @@ interface SceneOptions {
 
 async function saveImage(page: Page, sceneName: string, variantName: string): Promise<void> {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
-  // A change of layout remounts the frame that shows a fax page.
+  // A change of layout loads the fax page again.
+  await expect(page.getByRole('progressbar', { name: 'Loading the page' })).toHaveCount(0);
   for (const frame of await page.locator('iframe:visible').all()) {
     await expect(frame.contentFrame().locator('img')).toHaveJSProperty('complete', true);
     await page.waitForTimeout(LAYOUT_DELAY_MS);

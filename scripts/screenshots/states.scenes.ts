@@ -1,6 +1,6 @@
 import { API_URL } from '../../e2e/support/addresses';
 import { chooseAction, openFax } from '../../e2e/support/inbox';
-import { getSendCard, openBulkReply, openNewFax } from '../../e2e/support/sending';
+import { getSendCard, openBulkReply, openNewFax, sendToNewNumber } from '../../e2e/support/sending';
 import { CONTACT_FAX_NUMBER } from '../../e2e/support/TestWorkspace';
 import { captureScene } from './captureScene';
 import { test } from './fixtures';
@@ -77,7 +77,7 @@ test('failure, deletion and offline', async ({ ownerApp: app, workspace }) => {
   await app.goOffline();
   await captureScene(app, 'inbox-offline');
   await openNewFax(app, CONTACT_FAX_NUMBER);
-  await app.getButton('Send fax').click();
+  await sendToNewNumber(app);
   await getSendCard(app, 'Waiting').waitFor();
   await captureScene(app, 'sent-offline');
 });

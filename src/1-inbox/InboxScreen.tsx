@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Keyboard, View } from 'react-native';
-import { useProfile, type Fax } from '../api';
+import { useIsOwner, useProfile, type Fax } from '../api';
 import { ConnectionBanner } from '../components/ConnectionBanner';
 import { FilterBar } from '../components/FilterBar';
 import { FloatingButton } from '../components/FloatingButton';
@@ -31,6 +31,7 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const workspace = useProfile().data?.workspace;
+  const isOwner = useIsOwner();
   const counts = useFaxCounts();
   const [filter, setFilter] = useState<InboxFilter>('all');
   const search = useFaxSearch(filter, 'all');
@@ -89,7 +90,12 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
         emptyState={
           query
             ? NO_RESULTS_STATE
-            : getEmptyState(filter, { counts, formattedFaxNumber, onFilterChange: setFilter })
+            : getEmptyState(filter, {
+                counts,
+                formattedFaxNumber,
+                onFilterChange: setFilter,
+                onInvite: isOwner ? () => navigation.navigate('Team') : undefined,
+              })
         }
         header={isBrowsing && list.items.length > 0 && <ContactsInvitation />}
         isSelecting={isSelecting}

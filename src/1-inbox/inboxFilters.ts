@@ -82,11 +82,13 @@ interface EmptyStateContext {
   counts: FaxCounts | undefined;
   formattedFaxNumber: string;
   onFilterChange(filter: InboxFilter): void;
+  /** Undefined for a member, who cannot invite. */
+  onInvite?(): void;
 }
 
 export function getEmptyState(
   filter: InboxFilter,
-  { counts, formattedFaxNumber, onFilterChange }: EmptyStateContext,
+  { counts, formattedFaxNumber, onFilterChange, onInvite }: EmptyStateContext,
 ): EmptyStateProps {
   const { emptyState } = INBOX_FILTERS[filter];
   if (filter !== 'all') {
@@ -103,5 +105,9 @@ export function getEmptyState(
         message,
         action: { label: 'Show archived', onPress: () => onFilterChange('archived') },
       }
-    : { ...emptyState, message };
+    : {
+        ...emptyState,
+        message,
+        action: onInvite && { label: 'Invite a teammate', onPress: onInvite },
+      };
 }

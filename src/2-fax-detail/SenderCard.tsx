@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { useCurrentMember, useMemberName, type Fax } from '../api';
 import { Avatar } from '../components/Avatar';
@@ -22,6 +23,9 @@ interface SenderCardProps {
   isNarrow: boolean;
   onPress(): void;
 }
+
+/** With larger text, a chip beside the name leaves no room for a whole number. */
+const MAX_INLINE_STATUS_FONT_SCALE = 1.2;
 
 const Name = styled(Text)`
   flex: 1 1 0%;
@@ -62,6 +66,8 @@ export function SenderCard({ fax, isNarrow, onPress }: SenderCardProps): ReactEl
   const chips = useStateChips(fax);
   const isCompact = useIsCompact() || isNarrow;
   const hasDetails = fax.direction === 'in' && party.source !== 'unknown';
+  const { fontScale } = useWindowDimensions();
+  const isStatusBelow = isNarrow || fontScale > MAX_INLINE_STATUS_FONT_SCALE;
   const isUnnamed = party.source === 'number';
 
   function getDetails(): string {
@@ -86,7 +92,7 @@ export function SenderCard({ fax, isNarrow, onPress }: SenderCardProps): ReactEl
             <Name variant="rowTitle" numberOfLines={isUnnamed ? 1 : 2} adjustsFontSizeToFit>
               {fax.direction === 'out' ? `To ${party.displayName}` : party.displayName}
             </Name>
-            {!isNarrow && <StatusChip status={fax.status} />}
+            {!isStatusBelow && <StatusChip status={fax.status} />}
           </Row>
           <Row $gap={2}>
             <Details variant="caption" color={isUnnamed && hasDetails ? 'accent' : undefined}>
@@ -98,9 +104,9 @@ export function SenderCard({ fax, isNarrow, onPress }: SenderCardProps): ReactEl
           </Row>
         </Fill>
       </Row>
-      {(isNarrow || chips.length > 0) && (
+      {(isStatusBelow || chips.length > 0) && (
         <Row $gap={6} $wrap>
-          {isNarrow && <StatusChip status={fax.status} />}
+          {isStatusBelow && <StatusChip status={fax.status} />}
           {chips.map(chip => (
             <Chip key={chip.label} {...chip} />
           ))}

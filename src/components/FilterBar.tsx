@@ -1,4 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { formatBadgeCount } from '../utils/text';
 import { FilterButton } from './FilterButton';
@@ -14,6 +16,9 @@ type FilterBarProps<Value> = {
   /** Further `FilterButton`s, shown after the options. */
   children?: ReactNode;
 };
+
+/** How far from the start of the bar the selected option may be. */
+const SELECTED_OPTION_INSET = 160;
 
 const Scroller = styled.ScrollView`
   flex-grow: 0;
@@ -32,8 +37,23 @@ export function FilterBar<Value extends string>({
   label = 'Filters',
   children,
 }: FilterBarProps<Value>): ReactElement {
+  const scrollerRef = useRef<ScrollView>(null);
+  const offsetsRef = useRef(new Map<Value, number>());
+  const isMotionReduced = useReducedMotion();
+
+  // Keeps the selected option on screen, also when another control selects it.
+  useEffect(() => {
+    const x = Math.max(0, (offsetsRef.current.get(value) ?? 0) - SELECTED_OPTION_INSET);
+    scrollerRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [isMotionReduced, value]);
+
   return (
-    <Scroller horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+    <Scroller
+      ref={scrollerRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
       <Content>
         <Row role="tablist" aria-label={label}>
           {options.map(option => (
@@ -44,6 +64,9 @@ export function FilterBar<Value extends string>({
               isSelected={option.value === value}
               label={
                 option.count ? `${option.label} ${formatBadgeCount(option.count)}` : option.label
+              }
+              onLayout={({ nativeEvent }) =>
+                offsetsRef.current.set(option.value, nativeEvent.layout.x)
               }
               onPress={() => onChange(option.value)}
             />
