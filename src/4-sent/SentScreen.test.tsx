@@ -1,10 +1,12 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { createFax, createFaxList, createId, OWNER } from '../../dev/testing/sampleResponses';
 import { StubRefusal } from '../../dev/testing/stubApi';
 import { SentScreen } from './SentScreen';
 
 jest.useFakeTimers();
+afterEach(() => jest.restoreAllMocks());
 
 const RETRY_ROUTE = `POST /outbound-faxes/${createId(1)}/retry`;
 const CANCEL_ROUTE = `POST /outbound-faxes/${createId(1)}/cancel`;
@@ -96,4 +98,16 @@ test('an unconfirmed fax is sent again only after a warning', async () => {
     { toNumber: '+14155550142' },
     { toNumber: '+14155550142', isDuplicateAccepted: true },
   ]);
+});
+
+test("Android's back button closes the search", async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderSent(createSentFax('Completed'));
+  await pressButton('Search');
+
+  const [, handleBack] = addListener.mock.lastCall;
+  await act(async () => handleBack());
+
+  expect(screen.queryByLabelText('Search faxes')).toBeNull();
 });

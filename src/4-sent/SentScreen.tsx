@@ -11,6 +11,7 @@ import { Gutter } from '../components/screen/Gutter';
 import { TabScreen } from '../components/screen/TabScreen';
 import { NO_RESULTS_STATE, SearchHeader } from '../components/search/SearchHeader';
 import { useFaxSearch } from '../components/search/useFaxSearch';
+import { useBackButton } from '../components/useBackButton';
 import {
   countFaxes,
   useBulkReplyDrafts,
@@ -97,6 +98,8 @@ export function SentScreen(): ReactElement {
       revealEntry(newestEntryId);
     }
   }, [newestEntryId]);
+
+  useBackButton(search.isOpen, search.close);
 
   const emptyState = query ? NO_RESULTS_STATE : EMPTY_STATES[filter];
   return (
