@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import styled from 'styled-components/native';
 import { Fill } from '../components/Fill';
 import { DialogProvider } from '../components/sheet/DialogProvider';
-import { SheetsHiddenContext } from '../components/sheet/Sheet';
+import { ModalsHiddenContext } from '../components/sheet/ModalWindow';
 import { LockScreen } from './LockScreen';
 
 interface BiometricGateProps {
@@ -28,7 +28,7 @@ export function BiometricGate({ isLocked, onUnlock, children }: BiometricGatePro
   return (
     <>
       <Content $isHidden={isLocked}>
-        <SheetsHiddenContext value={isLocked}>{wasUnlocked && children}</SheetsHiddenContext>
+        <ModalsHiddenContext value={isLocked}>{wasUnlocked && children}</ModalsHiddenContext>
       </Content>
       {isLocked && (
         <DialogProvider>

@@ -30,14 +30,15 @@ const FIELDS: FieldDefinition<z.input<typeof noteSchema>>[] = [
 export function NoteSheet({ faxId, onClose }: { faxId: string; onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
   const form = useZodForm(noteSchema, { text: '' });
-  const sheet = useDiscardGuard(form.formState.isDirty, 'Discard this note?', onClose);
+  const closeSheet = useDiscardGuard(form.formState.isDirty, 'Discard this note?', onClose);
   const submitForm = form.handleSubmit(({ text }) => {
     dispatch(addNote(faxId, text));
     onClose();
   });
   return (
     <Sheet
-      {...sheet}
+      isOpen
+      onClose={closeSheet}
       title="Add a note"
       footer={<Button label="Save note" onPress={() => submitForm()} />}
     >

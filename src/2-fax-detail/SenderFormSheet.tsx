@@ -59,7 +59,7 @@ export function SenderFormSheet({
     voiceNumber: toPhoneNumberInput(sender?.voiceNumber, country),
     replyFaxNumber: toPhoneNumberInput(sender?.replyFaxNumber, country),
   });
-  const sheet = useDiscardGuard(form.formState.isDirty, 'Discard these details?', onClose);
+  const closeSheet = useDiscardGuard(form.formState.isDirty, 'Discard these details?', onClose);
   const error = saveSender.error ?? deleteSender.error;
 
   const fields: FieldDefinition<z.input<typeof senderSchema>>[] = [
@@ -111,7 +111,8 @@ export function SenderFormSheet({
 
   return (
     <Sheet
-      {...sheet}
+      isOpen
+      onClose={closeSheet}
       title="Name this sender"
       footer={
         <>

@@ -15,7 +15,7 @@ interface SignatureSheetProps {
 export function SignatureSheet({ onSave, onClose }: SignatureSheetProps): ReactElement {
   const [strokes, setStrokes] = useState<Stroke[]>([]);
   const signature = createSignature(strokes);
-  const guard = useDiscardGuard(signature !== undefined, 'Discard this signature?', onClose);
+  const closeSheet = useDiscardGuard(signature !== undefined, 'Discard this signature?', onClose);
 
   function addStroke(stroke: Stroke): void {
     setStrokes(previous => [...previous, stroke].slice(0, MAX_STROKE_COUNT));
@@ -23,7 +23,8 @@ export function SignatureSheet({ onSave, onClose }: SignatureSheetProps): ReactE
 
   return (
     <Sheet
-      {...guard}
+      isOpen
+      onClose={closeSheet}
       title="Draw your signature"
       header={<SignaturePad strokes={strokes} onStroke={addStroke} />}
       footer={

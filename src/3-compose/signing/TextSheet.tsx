@@ -27,12 +27,13 @@ const schema = z.object({
 export function TextSheet({ initialText, onSave, onClose }: TextSheetProps): ReactElement {
   const form = useZodForm(schema, { text: initialText });
   const submitForm = form.handleSubmit(({ text }) => onSave(text));
-  const guard = useDiscardGuard(form.formState.isDirty, 'Discard this text?', onClose);
+  const closeSheet = useDiscardGuard(form.formState.isDirty, 'Discard this text?', onClose);
   const isNew = initialText === '';
 
   return (
     <Sheet
-      {...guard}
+      isOpen
+      onClose={closeSheet}
       title={isNew ? 'Add text' : 'Edit text'}
       footer={<Button label={isNew ? 'Add to page' : 'Save'} onPress={() => submitForm()} />}
     >

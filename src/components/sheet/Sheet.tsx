@@ -1,5 +1,5 @@
-import { createContext, type ReactElement, type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, type ViewStyle } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, type ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled, { useTheme } from 'styled-components/native';
@@ -9,6 +9,7 @@ import { IconButton } from '../IconButton';
 import { Row } from '../Row';
 import { Gutter } from '../screen/Gutter';
 import { Text } from '../Text';
+import { ModalWindow } from './ModalWindow';
 
 export type SheetProps = {
   isOpen: boolean;
@@ -23,9 +24,6 @@ export type SheetProps = {
   isFullHeight?: boolean;
   children?: ReactNode;
 };
-
-/** A sheet is a native window above every view, so the biometric gate hides sheets through this. */
-export const SheetsHiddenContext = createContext(false);
 
 const TABLET_WIDTH = 480;
 const CORNER_RADIUS = 16;
@@ -59,7 +57,7 @@ const Section = styled(Gutter)`
 
 /**
  * Rises from the bottom on a phone and is centred on a tablet. Its content is mounted only while it
- * is open. iOS presents one sheet at a time: close it before awaiting `useConfirm`.
+ * is open.
  */
 export function Sheet({
   isOpen,
@@ -74,8 +72,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const isTablet = useIsTablet();
   const animationDuration = useTransitionDuration();
-  const isHidden = useContext(SheetsHiddenContext);
-  if (!isOpen || isHidden) {
+  if (!isOpen) {
     return null;
   }
 
@@ -99,14 +96,7 @@ export function Sheet({
     backgroundColor: colors.surface,
   };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <ModalWindow transparent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={frameStyle}>
         <Animated.View
           onAccessibilityEscape={onClose}
@@ -126,6 +116,6 @@ export function Sheet({
         </Animated.View>
         <Backdrop aria-hidden tabIndex={-1} onPress={() => onClose()} />
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalWindow>
   );
 }

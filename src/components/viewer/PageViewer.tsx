@@ -1,11 +1,10 @@
-import { type ReactElement, useContext, useState } from 'react';
-import { Modal } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import type { FaxImageSource } from '../../api';
 import { Fill } from '../Fill';
 import { Screen } from '../screen/Screen';
-import { SheetsHiddenContext } from '../sheet/Sheet';
+import { ModalWindow } from '../sheet/ModalWindow';
 import { useFaxImage } from '../useFaxImage';
 import type { PageTool } from './PageControls';
 import { PageSurface } from './PageSurface';
@@ -40,7 +39,6 @@ export function PageViewer({
 }: PageViewerProps): ReactElement {
   const { pageNumber, pageCount } = paging;
   const [isFullScreen, setIsFullScreen] = useState(false);
-  const isLocked = useContext(SheetsHiddenContext);
   const insets = useSafeAreaInsets();
   const image = usePageImage({ ...source, pageNumber }, revision);
 
@@ -75,20 +73,14 @@ export function PageViewer({
   return (
     <>
       <PageSurface {...surface} tools={[...tools, fullScreenTool]} />
-      {isFullScreen && !isLocked && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label="Full screen"
-          supportedOrientations={['portrait', 'landscape']}
-          onRequestClose={closeFullScreen}
-        >
+      {isFullScreen && (
+        <ModalWindow aria-label="Full screen" onRequestClose={closeFullScreen}>
           <Screen isScrollable={false} dismissLabel="Done" onDismiss={closeFullScreen}>
             <FullScreenArea $bottomInset={insets.bottom}>
               <PageSurface {...surface} tools={tools} isFullScreen />
             </FullScreenArea>
           </Screen>
-        </Modal>
+        </ModalWindow>
       )}
     </>
   );
