@@ -1,5 +1,5 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { defineConfig } from '@playwright/test';
+import { defineConfig, type PlaywrightTestConfig } from '@playwright/test';
 import { API_ADDRESS, API_URL, DATABASE_URL, METRO_PORT, METRO_URL } from './e2e/support/addresses';
 
 const START_TIMEOUT_MS = 300_000;
@@ -11,6 +11,32 @@ function findChromium(): string {
   return (
     process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim()
   );
+}
+
+export function createWebServers(
+  previewBuild: 'development' | 'production',
+): PlaywrightTestConfig['webServer'] {
+  return [
+    {
+      name: 'server',
+      command: 'go -C server run ./dev -reset -sample=false',
+      cwd: __dirname,
+      env: { DATABASE_URL, HTTP_ADDR: API_ADDRESS },
+      url: `${API_URL}/healthz`,
+      timeout: START_TIMEOUT_MS,
+      reuseExistingServer,
+    },
+    {
+      name: 'metro',
+      command: 'npm run dev:metro',
+      cwd: __dirname,
+      env: { RCT_METRO_PORT: METRO_PORT, HTTP_ADDR: API_ADDRESS, PREVIEW_BUILD: previewBuild },
+      // Waiting for the bundle builds it once, before the first test.
+      url: `${METRO_URL}/dev/preview/index.bundle?platform=web&dev=${previewBuild === 'development'}`,
+      timeout: START_TIMEOUT_MS,
+      reuseExistingServer,
+    },
+  ];
 }
 
 export default defineConfig({
@@ -40,23 +66,5 @@ export default defineConfig({
       ],
     },
   },
-  webServer: [
-    {
-      name: 'server',
-      command: 'go -C server run ./dev -reset -sample=false',
-      env: { DATABASE_URL, HTTP_ADDR: API_ADDRESS },
-      url: `${API_URL}/healthz`,
-      timeout: START_TIMEOUT_MS,
-      reuseExistingServer,
-    },
-    {
-      name: 'metro',
-      command: 'npm run dev:metro',
-      env: { RCT_METRO_PORT: METRO_PORT, HTTP_ADDR: API_ADDRESS },
-      // Waiting for the bundle builds it once, before the first test.
-      url: `${METRO_URL}/dev/preview/index.bundle?platform=web&dev=true`,
-      timeout: START_TIMEOUT_MS,
-      reuseExistingServer,
-    },
-  ],
+  webServer: createWebServers('development'),
 });

@@ -55,6 +55,6 @@
   </head>
   <body>
     <div id="root" data-api-port="{{apiPort}}"></div>
-    <script src="/dev/preview/index.bundle?platform=web&dev=true"></script>
+    <script src="/dev/preview/index.bundle?platform=web&dev={{isDevBuild}}"></script>
   </body>
 </html>
