@@ -112,6 +112,15 @@ describe.each([
 describe('native PushService', () => {
   const listener = jest.fn();
 
+  test('does not repeat a refused prompt on Android', async () => {
+    const { push } = await setUpNative('android', { permission: 'denied' });
+
+    await push.register();
+    await push.register();
+
+    expect(PermissionsAndroid.request).toHaveBeenCalledTimes(1);
+  });
+
   test('displays a foreground push on Android', async () => {
     (await setUpNative('android')).emitPushMessage(FAX_ID);
 

@@ -19,13 +19,6 @@ function postNotification(content: Partial<LocalNotification>): void {
   Notifications.postLocalNotification(notification, notificationId);
 }
 
-async function requestAndroidPermission(): Promise<boolean> {
-  if (Number(Platform.Version) >= FIRST_API_LEVEL_WITH_PERMISSION) {
-    await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
-  }
-  return Notifications.isRegisteredForRemoteNotifications();
-}
-
 /** On iOS this includes the permission prompt, so it has no timeout. */
 function requestToken(): Promise<PushRegistration> {
   return new Promise(resolve => {
@@ -50,6 +43,16 @@ function requestToken(): Promise<PushRegistration> {
 export function createPush(): PushService {
   const messages = createEmitter<PushMessage>();
   const opens = createEmitter<PushMessage>({ shouldRetain: true });
+  let hasPrompted = false;
+
+  /** Android would repeat a refused prompt on each return to the foreground. */
+  async function requestAndroidPermission(): Promise<boolean> {
+    if (!hasPrompted && Number(Platform.Version) >= FIRST_API_LEVEL_WITH_PERMISSION) {
+      hasPrompted = true;
+      await PermissionsAndroid.request('android.permission.POST_NOTIFICATIONS');
+    }
+    return Notifications.isRegisteredForRemoteNotifications();
+  }
 
   function handleOpen(notification: Notification | undefined): void {
     const message = notification && readMessage(notification);
