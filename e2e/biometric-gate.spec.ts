@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { getSheetButton } from './support/sending';
 
 const MINUTE_MS = 60_000;
 const LOCK_TITLE = 'Faxroom is locked';
@@ -75,7 +76,7 @@ test('a locked app can be signed out', async ({ launchApp, workspace }) => {
   });
 
   await app.getButton('Sign out').click();
-  await app.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await getSheetButton(app, 'Sign out').click();
 
   await expect(app.getField('Work e-mail')).toBeVisible();
   await expect(workspace.owner.api.get('/me')).rejects.toMatchObject({ status: 401 });

@@ -9,7 +9,7 @@ import {
   openReply,
   sendToNewNumber,
 } from './support/sending';
-import { CONTACT_FAX_NUMBER } from './support/TestWorkspace';
+import { CONTACT_FAX_NUMBER, THREE_PAGES } from './support/TestWorkspace';
 
 test('a reply goes through Transmitting to Completed', async ({ ownerApp: app, workspace }) => {
   const fax = await workspace.deliverFax();
@@ -122,7 +122,7 @@ test('Cancel leaves no draft of an untouched reply', async ({ ownerApp: app, wor
 });
 
 test('a forward sends only the chosen pages', async ({ ownerApp: app, workspace }) => {
-  const fax = await workspace.deliverFax({ fixture: 'inbound/three_pages.tif' });
+  const fax = await workspace.deliverFax(THREE_PAGES);
   await getFaxRow(app, fax).click();
   await chooseAction(app, 'Forward');
   await app.getButton('Choose a recipient').click();

@@ -8,7 +8,7 @@ import {
   openFilter,
   waitForPage,
 } from './support/inbox';
-import { CONTACT_FAX_NUMBER } from './support/TestWorkspace';
+import { CONTACT_FAX_NUMBER, THREE_PAGES } from './support/TestWorkspace';
 
 test('acceptance check 7: downloads off', async ({ workspace, ownerApp }) => {
   const fax = await workspace.deliverFax();
@@ -124,7 +124,7 @@ test("a sender named for the team shows on a teammate's row", async ({
 });
 
 test("the sender card opens that sender's earlier fax", async ({ workspace, ownerApp }) => {
-  await workspace.deliverFax({ fixture: 'inbound/three_pages.tif' });
+  await workspace.deliverFax(THREE_PAGES);
   await openFax(ownerApp, await workspace.deliverFax());
 
   await ownerApp.page.getByTestId('sender-card').click();

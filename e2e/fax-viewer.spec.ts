@@ -1,8 +1,8 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { getFaxRow, getPageImage, openFax, swipeLeft, waitForPage } from './support/inbox';
-
-const THREE_PAGES = { fixture: 'inbound/three_pages.tif' };
+import { getSheetButton } from './support/sending';
+import { THREE_PAGES } from './support/TestWorkspace';
 
 async function getImageWidth(app: AppDriver, testId?: string): Promise<number> {
   return (await getPageImage(app, testId).boundingBox())!.width;
@@ -106,7 +106,7 @@ test('the page turned in full screen stays open afterwards', async ({ workspace,
 
   await ownerApp.getButton('Full screen').click();
   await expect(getPageImage(ownerApp, 'full-screen-page')).toHaveAttribute('alt', 'Page 1 of 3');
-  await ownerApp.page.getByRole('dialog').getByRole('button', { name: 'Next page' }).click();
+  await getSheetButton(ownerApp, 'Next page').click();
   await ownerApp.getButton('Done').click();
 
   await waitForPage(ownerApp, 2, 3);

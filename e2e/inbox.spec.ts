@@ -8,7 +8,7 @@ import {
   swipeLeft,
   waitForPage,
 } from './support/inbox';
-import { getFixturePath } from './support/TestWorkspace';
+import { getFixturePath, THREE_PAGES } from './support/TestWorkspace';
 
 const MAX_MOUNTED_ROW_COUNT = 40;
 
@@ -104,7 +104,7 @@ test(
   'a search result opens at the page that matched',
   { tag: '@tesseract' },
   async ({ workspace, ownerApp }) => {
-    const fax = await workspace.deliverFax({ fixture: 'inbound/three_pages.tif' });
+    const fax = await workspace.deliverFax(THREE_PAGES);
     const countResults = async () =>
       (await workspace.owner.api.get('/faxes', { params: { query: 'Whitlock' } })).data.faxes
         .length;

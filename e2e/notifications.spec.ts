@@ -1,7 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
-
-const SPAM_NUMBER = '+18005550199';
+import { SPAM_NUMBER } from './support/TestWorkspace';
 
 async function listNotifiedFaxIds(app: AppDriver): Promise<string[]> {
   return (await app.getDeviceState()).notifications.map(({ faxId }) => faxId);

@@ -2,6 +2,7 @@ import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { getSheet } from './support/inbox';
 import { openSettingsRow } from './support/openSettingsRow';
+import { getSheetButton } from './support/sending';
 import { requestSignInMail } from './support/signIn';
 import {
   dragElement,
@@ -14,9 +15,8 @@ import {
   signPage,
   tapPage,
 } from './support/signing';
-import { CONTACT_FAX_NUMBER } from './support/TestWorkspace';
+import { CONTACT_FAX_NUMBER, THREE_PAGES } from './support/TestWorkspace';
 
-const THREE_PAGES = { fixture: 'inbound/three_pages.tif' };
 const BLANK_POINT = { x: 0.5, y: 0.75 };
 
 /** Returns a function that reads how often the user has touched the screen since this call. */
@@ -147,10 +147,7 @@ test('signing out clears the signature', async ({ ownerApp, workspace, devApi })
   await ownerApp.restart();
 
   await openSettingsRow(ownerApp, 'Sign out');
-  await ownerApp.page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Sign out/ })
-    .click();
+  await getSheetButton(ownerApp, /^Sign out/).click();
   await expect(ownerApp.getField('Work e-mail')).toBeVisible();
   await ownerApp.openLink((await requestSignInMail(devApi, workspace.owner.email)).appLink);
   await openSignScreen(ownerApp, fax);

@@ -1,8 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { chooseAction, getFaxRow, openFax, openFilter } from './support/inbox';
-import { CONTACT_FAX_NUMBER, type TestWorkspace } from './support/TestWorkspace';
-
-const SPAM_NUMBER = '+18005550199';
+import { CONTACT_FAX_NUMBER, SPAM_NUMBER, type TestWorkspace } from './support/TestWorkspace';
 
 async function listSpamNumbers(workspace: TestWorkspace): Promise<string[]> {
   const { data } = await workspace.owner.api.get('/spam-numbers');

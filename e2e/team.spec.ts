@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { openSettingsRow } from './support/openSettingsRow';
+import { getSheetButton } from './support/sending';
 
 test('an invitation is e-mailed, resent and revoked', async ({ ownerApp, workspace, devApi }) => {
   const email = `raj.${workspace.id}@northgate.example`;
@@ -103,7 +104,7 @@ test('signing out revokes the session', async ({ memberApp, workspace }) => {
 test('a member deletes their account', async ({ memberApp, workspace }) => {
   await openSettingsRow(memberApp, 'Delete account');
 
-  await memberApp.page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
+  await getSheetButton(memberApp, 'Delete account').click();
 
   await expect(memberApp.getField('Work e-mail')).toBeVisible();
   expect((await workspace.owner.api.get('/members')).data.members).toHaveLength(1);
@@ -119,7 +120,7 @@ test('an owner closes the workspace, and can then delete their account', async (
   await ownerApp.getButton('Close and erase').click();
 
   await ownerApp.getButton('Delete account').click();
-  await ownerApp.page.getByRole('dialog').getByRole('button', { name: 'Delete account' }).click();
+  await getSheetButton(ownerApp, 'Delete account').click();
 
   await expect(ownerApp.getField('Work e-mail')).toBeVisible();
   await expect(workspace.owner.api.get('/me')).rejects.toMatchObject({ status: 401 });

@@ -1,6 +1,6 @@
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { createFax, createFaxList } from '../dev/testing/sampleResponses';
-import { prepareDevice } from '../dev/testing/testDevice';
+import { prepareDevice } from '../dev/testing/prepareDevice';
 import { App } from './App';
 
 jest.useFakeTimers();

@@ -1,4 +1,4 @@
-import type { Contact } from '../../src/services';
+import type { Contact } from '../../src/utils/contactIndex';
 
 const LARGE_CONTACT_COUNT = 5000;
 

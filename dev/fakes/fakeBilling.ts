@@ -5,9 +5,7 @@ import type { DeviceStore } from './deviceState';
 const TRIAL_DAYS = 30;
 const SLOW_DELAY_MS = 4000;
 
-export const BILLING_MODES = ['none', 'trial', 'active', 'expired', 'failing', 'slow'] as const;
-
-export type BillingMode = (typeof BILLING_MODES)[number];
+type BillingMode = SubscriptionState['state'] | 'failing' | 'slow';
 
 export type SubscriptionChange = Pick<SubscriptionState, 'state' | 'trialEndsAt'>;
 

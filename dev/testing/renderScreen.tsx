@@ -8,7 +8,12 @@ import { ToastProvider } from '../../src/components/toast/ToastProvider';
 import { AppProviders } from '../../src/navigation/AppProviders';
 import { LaunchScreen } from '../../src/navigation/LaunchScreen';
 import { useIsSignedIn } from '../../src/store';
-import { prepareDevice, waitForLaunch, type RenderedApp, type RenderOptions } from './testDevice';
+import {
+  prepareDevice,
+  waitForLaunch,
+  type RenderedApp,
+  type RenderOptions,
+} from './prepareDevice';
 
 const Stack = createNativeStackNavigator();
 

@@ -1,11 +1,7 @@
-import {
-  AxiosError,
-  type AxiosAdapter,
-  type AxiosResponse,
-  type InternalAxiosRequestConfig,
-} from 'axios';
+import { type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 import type { Error as ErrorBody } from '../../src/api/generated';
 import { client } from '../../src/api/generated/client.gen';
+import { createRefusalError, createResponse, parseTarget } from './adapterMessages';
 
 export interface StubRequest {
   /** Such as "PATCH /faxes/…", without the query. */
@@ -28,11 +24,12 @@ export class StubRefusal {
 /** Each route's response body, or a function that returns it. `null` is a response without one. */
 export type StubRoutes = Record<string, ((request: StubRequest) => unknown) | object | null>;
 
-function toStubRequest({ method = '', url = '', data }: InternalAxiosRequestConfig): StubRequest {
-  const [, path, queryText] = /^(?:\w+:\/\/[^/]+)?([^?]*)\??(.*)$/.exec(url) ?? [];
+function toStubRequest(config: InternalAxiosRequestConfig): StubRequest {
+  const { route, query } = parseTarget(config);
+  const { data } = config;
   return {
-    route: `${method.toUpperCase()} ${path}`,
-    query: Object.fromEntries(new URLSearchParams(queryText)),
+    route,
+    query: Object.fromEntries(query),
     body: typeof data === 'string' ? JSON.parse(data) : data,
   };
 }
@@ -59,17 +56,10 @@ export function stubApi(routes: StubRoutes): StubRequest[] {
     const request = toStubRequest(config);
     requests.push(request);
     const result = await getResult(request);
-    const response: AxiosResponse = {
-      config,
-      headers: {},
-      statusText: '',
-      status: result instanceof StubRefusal ? result.status : 200,
-      data: result instanceof StubRefusal ? result.body : (result ?? undefined),
-    };
     if (result instanceof StubRefusal) {
-      throw new AxiosError(result.body.message, undefined, config, undefined, response);
+      throw createRefusalError(config, result.status, result.body);
     }
-    return response;
+    return createResponse(config, result ?? undefined);
   };
   client.setConfig({ adapter });
   return requests;

@@ -16,6 +16,10 @@ const FIXTURE_DIRECTORY = path.join(__dirname, '../../server/internal/document/t
 
 /** Imani Okafor of Harbor Family Clinic, in the fake address book. */
 export const CONTACT_FAX_NUMBER = '+14155550142';
+export const SPAM_NUMBER = '+18005550199';
+
+/** Options of `deliverFax`. */
+export const THREE_PAGES = { fixture: 'inbound/three_pages.tif' };
 
 /** `name` is relative to server/internal/document/testdata. */
 export function getFixturePath(name: string): string {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import * as fakeContacts from '../../dev/fakes/fakeContacts';
 import { renderScreen } from '../../dev/testing/renderScreen';
 import { createFax, createFaxList, createId, OWNER } from '../../dev/testing/sampleResponses';
 import { StubRefusal } from '../../dev/testing/stubApi';
@@ -107,6 +108,17 @@ test('a change to one fax renders one row', async () => {
   const renderedIds = useRowSummary.mock.calls.map(([fax]) => fax.id);
   useRowSummary.mockRestore();
   expect(renderedIds).toEqual([createId(2)]);
+});
+
+test('rows do not wait for the address book', async () => {
+  jest.spyOn(fakeContacts, 'createFakeContacts').mockReturnValueOnce({
+    getPermission: async () => 'granted',
+    listContacts: () => new Promise(() => {}),
+  });
+
+  await renderInbox();
+
+  expect(getRow(1)).toHaveAccessibleName(/^\+1.415.555.0142/);
 });
 
 test('"is replying" expires without a sync', async () => {

@@ -37,7 +37,8 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
   const search = useFaxSearch(filter, 'all');
   const { isSelecting, faxIds } = useSelection();
   const { list, query } = search;
-  const selectedFaxes = list.items.filter(({ id }) => faxIds.includes(id));
+  const selectedIds = new Set(faxIds);
+  const selectedFaxes = list.items.filter(({ id }) => selectedIds.has(id));
   const formattedFaxNumber = formatPhoneNumber(workspace?.faxNumber ?? '');
   const isBrowsing = !isSelecting && !search.isOpen;
 

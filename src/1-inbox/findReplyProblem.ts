@@ -1,6 +1,5 @@
 import type { Fax } from '../api';
-
-const MAX_BULK_REPLY_FAX_COUNT = 50;
+import { MAX_BULK_REPLY_FAX_COUNT } from '../utils/limits';
 
 /** Returns why the server would refuse one reply to all of `faxes`, in the user's words. */
 export function findReplyProblem(faxes: Fax[]): string | undefined {

@@ -10,7 +10,7 @@ interface FilterDefinition {
   emptyState: EmptyStateProps;
 }
 
-export const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
+const INBOX_FILTERS: Record<InboxFilter, FilterDefinition> = {
   all: {
     label: 'All',
     emptyState: { icon: 'file-tray-outline', title: 'No faxes yet' },

@@ -13,8 +13,9 @@ import { SectionTitle } from '../components/SectionTitle';
 import { Switch } from '../components/Switch';
 import { Text } from '../components/Text';
 import { formatDayAndMonth } from '../utils/dates';
+import { MAX_COVER_TEXT_LENGTH } from '../utils/limits';
 import { fillTemplate } from '../utils/templates';
-import { applyTemplateEdit, MAX_COVER_TEXT_LENGTH } from './coverText';
+import { applyTemplateEdit } from './coverText';
 import type { DraftForm } from './useDraftForm';
 
 interface CoverSheetSectionProps {

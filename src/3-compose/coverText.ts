@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MAX_COVER_TEXT_LENGTH } from '../utils/limits';
 import { splitTemplate, type PlaceholderValues } from '../utils/templates';
 import { formatInteger } from '../utils/text';
-
-export const MAX_COVER_TEXT_LENGTH = 1000;
 
 const NEW_FAX_TEMPLATE = 'Hello {sender},\nPlease see the following pages.';
 const REPLY_WORDING_PATTERN = /\byour fax\b/i;

@@ -71,7 +71,7 @@ export function SentScreen(): ReactElement {
   const waitingSends = useWaitingSends();
   const drafts = useDrafts();
   const bulkReplyDrafts = useBulkReplyDrafts();
-  const waitingCount = waitingSends.reduce((total, entry) => total + countFaxes(entry), 0);
+  const waitingCount = countFaxes(waitingSends);
   const showsWaitingSends = !query && (filter === 'sent' || filter === 'sent_in_progress');
   const showsDrafts = !query && filter === 'sent' && drafts.length + bulkReplyDrafts.length > 0;
 

@@ -35,7 +35,7 @@ export function WaitingRow({ entry }: { entry: FaxSendEntry }): ReactElement {
         }
       : {
           title: 'Bulk reply',
-          caption: `${formatQuantity(countFaxes(entry), 'recipient')} · answers ${formatFaxCount(write.body.faxIds.length)}`,
+          caption: `${formatQuantity(countFaxes([entry]), 'recipient')} · answers ${formatFaxCount(write.body.faxIds.length)}`,
         };
   const isCancelling = entry.status === 'cancelling';
 

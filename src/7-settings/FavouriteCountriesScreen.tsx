@@ -9,7 +9,7 @@ import { SectionTitle } from '../components/SectionTitle';
 import { Text } from '../components/Text';
 import { showErrorToast, showToast } from '../components/toast/toastQueue';
 import { findCountry } from '../utils/countries';
-import { MAX_FAVOURITE_COUNTRY_COUNT } from './limits';
+import { MAX_FAVOURITE_COUNTRY_COUNT } from '../utils/limits';
 import { PendingPage } from './shared/PendingPage';
 import { RemoveButton } from './shared/RemoveButton';
 import { SettingsPage } from './shared/SettingsPage';

@@ -9,7 +9,6 @@ export type OutboundForm = Omit<OutboundFaxForm, 'attachments'> & { attachments?
 interface UploadOptions {
   body: OutboundFaxForm;
   bodySerializer(): FormData;
-  headers: { 'Content-Type': string };
   timeout: number;
 }
 
@@ -41,8 +40,6 @@ export async function createUploadOptions(
   return {
     body: fields,
     bodySerializer: () => formData,
-    // Without a type, axios labels the body as URL-encoded, which Android refuses to send.
-    headers: { 'Content-Type': 'multipart/form-data' },
     timeout: UPLOAD_TIMEOUT_MS,
   };
 }

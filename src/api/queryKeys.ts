@@ -21,7 +21,6 @@ export const queryKeys = {
   faxSearch: (search: object) => ['faxSearch', search],
   fax: (...id: [string?]) => ['fax', ...id],
   timeline: (...faxId: [string?]) => ['timeline', ...faxId],
-  replies: (...faxId: [string?]) => ['replies', ...faxId],
   confirmation: (faxId: string) => ['confirmation', faxId],
   bulkBatch: (...id: [string?]) => ['bulkBatch', ...id],
   recipient: (...number: [string?]) => ['recipient', ...number],

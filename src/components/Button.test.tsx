@@ -1,6 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { renderThemed } from '../../dev/testing/renderThemed';
 import { Button } from './Button';
-import { renderThemed } from './renderThemed';
 
 test('a loading button ignores presses', async () => {
   const onPress = jest.fn();

@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { useProfile, useProviderStaleSince, useReachability, type Profile } from '../api';
 import { countFaxes, useWaitingSends } from '../store';
 import { formatDayAndTime } from '../utils/dates';
+import { getDaysLeft } from '../utils/subscription';
 import { formatFaxCount, formatQuantity } from '../utils/text';
 import { Banner } from './Banner';
+import { OfflineBanner } from './OfflineBanner';
 
 const TRIAL_WARNING_DAYS = 7;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface ConnectionBannerProps {
   /** Opens the credentials screen. Only the owner is offered it. */
@@ -15,18 +16,15 @@ interface ConnectionBannerProps {
   onSubscribe?(): void;
 }
 
-function getOfflineMessage(isDeviceOffline: boolean, faxCount: number): string {
-  const cause = isDeviceOffline ? "You're offline." : "Can't reach Faxroom.";
+function describeConsequence(isDeviceOffline: boolean, faxCount: number): string {
   const condition = isDeviceOffline ? "when you're back" : "when it's back";
   return faxCount > 0
-    ? `${cause} ${formatFaxCount(faxCount)} will send ${condition}.`
-    : `${cause} Showing saved faxes.`;
+    ? `${formatFaxCount(faxCount)} will send ${condition}.`
+    : 'Showing saved faxes.';
 }
 
 function getRemainingTrialDays({ state, trialEndsAt }: Profile['subscription']): number {
-  return state === 'trial' && trialEndsAt
-    ? Math.max(1, Math.ceil((Date.parse(trialEndsAt) - Date.now()) / DAY_MS))
-    : Infinity;
+  return state === 'trial' && trialEndsAt ? getDaysLeft(trialEndsAt) : Infinity;
 }
 
 /** Shows the most urgent problem with the connection or the account, or nothing. */
@@ -41,9 +39,10 @@ export function ConnectionBanner({
   const isOwner = profile?.member?.role === 'owner';
 
   if (reachability !== 'online') {
-    const faxCount = waitingSends.reduce((total, entry) => total + countFaxes(entry), 0);
-    const message = getOfflineMessage(reachability === 'offline', faxCount);
-    return <Banner icon="cloud-offline-outline" message={message} />;
+    const faxCount = countFaxes(waitingSends);
+    return (
+      <OfflineBanner consequence={describeConsequence(reachability === 'offline', faxCount)} />
+    );
   }
   if (profile?.workspace?.isCredentialRefused) {
     return isOwner ? (

@@ -1,21 +1,7 @@
+import type { Contact } from '../utils/contactIndex';
+
 /** With `limited`, the list holds only the contacts that the user chose to share. */
 export type ContactsPermission = 'granted' | 'limited' | 'denied' | 'undetermined';
-
-export interface ContactNumber {
-  /** Lower case and in the language of the device, such as "mobile" or "work fax". May be empty. */
-  label: string;
-  /** As typed into the address book, in any format. */
-  number: string;
-}
-
-export interface Contact {
-  id: string;
-  /** Empty when the entry names only an organisation. */
-  name: string;
-  /** Empty when the entry has none. */
-  organisation: string;
-  numbers: ContactNumber[];
-}
 
 export interface ContactsService {
   /** Never prompts. */

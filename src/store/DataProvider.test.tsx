@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, screen, userEvent } from '@testing-library/react-native';
 import { memo, Profiler } from 'react';
+import { renderThemed } from '../../dev/testing/renderThemed';
 import { createId } from '../../dev/testing/sampleResponses';
 import { TestDevice } from '../../dev/testing/dataLayer/TestDevice';
 import * as store from '.';
@@ -10,7 +11,6 @@ import { ContactsProvider } from '../components/contacts/ContactsProvider';
 import { useParty } from '../components/contacts/useParty';
 import { FaxThumbnail } from '../components/FaxThumbnail';
 import { QueueFeedback } from '../components/QueueFeedback';
-import { renderThemed } from '../components/renderThemed';
 import { ServicesProvider } from '../services';
 
 let device, server, faxes, dispatch;

@@ -1,5 +1,4 @@
 import { v4 as createUuid } from 'uuid';
-import type { SupportMessageCreation, SupportRequest } from '../api';
 import type { PickedFile } from '../services';
 import {
   getAttachmentDirectory,
@@ -8,7 +7,6 @@ import {
   type DraftFields,
 } from './composeDraft';
 import { draftCreated, draftRemoved, updateDraft } from './slices/drafts';
-import { saveSupportDraft } from './slices/supportDraft';
 import type { AppThunk, RootState } from './store';
 
 const EMPTY_FIELDS: DraftFields = {
@@ -95,13 +93,5 @@ export function removeAttachment(draftId: string, path: string): AppThunk<Promis
       dispatch(updateDraft({ id: draftId, changes: { attachments, refusalMessage: undefined } }));
       await services.files.deletePath(path);
     }
-  };
-}
-
-/** Saves the message as the support draft, and returns it with the key to send it under. */
-export function prepareSupportRequest(message: SupportMessageCreation): AppThunk<SupportRequest> {
-  return (dispatch, getState) => {
-    const { payload } = dispatch(saveSupportDraft(message));
-    return getState().supportDraft ?? payload;
   };
 }

@@ -49,7 +49,7 @@ function getCurrentResult(cache: FaxCache, result: Fax): Fax {
     : result;
 }
 
-function useFaxSearch(search: FaxSearch, isEnabled: boolean): FaxListState {
+function useSearchResults(search: FaxSearch, isEnabled: boolean): FaxListState {
   const isOnline = useReachability() === 'online';
   const serverResults = useServerFaxSearch(search, isEnabled && isOnline);
   const cache = useFaxCache(selectCache);
@@ -118,7 +118,7 @@ export function useFaxList(
     [filter, query, numbers],
   );
   const isSearching = search.query !== '';
-  const searchResults = useFaxSearch(search, isSearching);
+  const searchResults = useSearchResults(search, isSearching);
   const filteredFaxes = useFilteredFaxes(filter, !isSearching);
   return isSearching ? searchResults : filteredFaxes;
 }
@@ -126,7 +126,7 @@ export function useFaxList(
 /** Lists a sender's inbound faxes. An unknown sender, whose number is empty, has none. */
 export function useSenderFaxes(remoteNumber: string): FaxListState {
   const search = useMemo(() => ({ remoteNumber }), [remoteNumber]);
-  return useFaxSearch(search, remoteNumber !== '');
+  return useSearchResults(search, remoteNumber !== '');
 }
 
 export function useFax(id: string | undefined): FaxState {

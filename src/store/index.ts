@@ -8,7 +8,6 @@ export * from './queue/queueActions';
 export * from './queue/queueHooks';
 export type { FaxSendEntry } from './queue/writes';
 export * from './replyPromptActions';
-export { clearLocalData } from './sessionActions';
 export {
   discardBulkReplyDraft,
   saveBulkReplyDraft,
@@ -17,7 +16,7 @@ export {
 export { updateDraft } from './slices/drafts';
 export { dismissFirstNotice, type Notice } from './slices/notices';
 export { setAppearance, type Appearance } from './slices/preferences';
-export { clearReplyPrompt, setReplyPrompt, type ReplyPrompt } from './slices/replyPrompt';
+export { clearReplyPrompt, type ReplyPrompt } from './slices/replyPrompt';
 export { clearSelection, setSelection, toggleSelection } from './slices/selection';
 export { clearSupportDraft, saveSupportDraft } from './slices/supportDraft';
 export { useAppDispatch, useAppSelector } from './store';

@@ -1,5 +1,5 @@
 import { TestDevice } from '../../dev/testing/dataLayer/TestDevice';
-import { addNote, openDraft, prepareSupportRequest, setAppearance } from '.';
+import { addNote, openDraft, saveSupportDraft, setAppearance } from '.';
 import { loadImage } from '../api/files';
 import { ensureFirstPage } from '../api/sync/faxLoader';
 import { signOut } from './sessionActions';
@@ -76,9 +76,10 @@ test('the token is never written to AsyncStorage', async () => {
 });
 
 test('a support message keeps its key until it is edited', () => {
-  const [first, repeated, edited] = ['Help', 'Help', 'Help me'].map(body =>
-    device.dispatch(prepareSupportRequest({ topic: 'support', region: 'europe', body })),
-  );
+  const [first, repeated, edited] = ['Help', 'Help', 'Help me'].map(body => {
+    device.dispatch(saveSupportDraft({ topic: 'support', region: 'europe', body }));
+    return device.state.supportDraft;
+  });
   expect(repeated.idempotencyKey).toBe(first.idempotencyKey);
   expect(edited.idempotencyKey).not.toBe(first.idempotencyKey);
 });

@@ -23,7 +23,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
  * Clears the queue, drafts, cache, files and keychain. With `shouldKeepSession`, the account stays
  * signed in.
  */
-export function clearLocalData({ shouldKeepSession = false } = {}): AppThunk<Promise<void>> {
+function clearLocalData({ shouldKeepSession = false } = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services, queryClient, flushState }) => {
     const { files, secureStorage } = services;
     const token = shouldKeepSession ? getSessionToken() : null;

@@ -1,13 +1,20 @@
 import { getPhoneNumberCountry, readPhoneNumber } from './phoneNumbers';
 
-export type ContactNumber = { label: string; number: string };
+interface ContactNumber {
+  /** Lower case and in the language of the device, such as "mobile" or "work fax". May be empty. */
+  label: string;
+  /** As typed into the address book, in any format. */
+  number: string;
+}
 
-export type Contact = {
+export interface Contact {
   id: string;
+  /** Empty when the entry names only an organisation. */
   name: string;
+  /** Empty when the entry has none. */
   organisation: string;
   numbers: ContactNumber[];
-};
+}
 
 type Candidate = { contact: Contact; number: string };
 

@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
 import type { ErrorCode, Fax, FaxList, Sender } from '../../../src/api';
+import { createRefusalError, createResponse, parseTarget } from '../adapterMessages';
 import { createId, SETTINGS } from '../sampleResponses';
 import { createIndexedFax, createOutboundFields, createProfile, MEMBER_ID } from './fixtures';
 
@@ -37,12 +38,12 @@ function delay(delayMs = 0): Promise<void> {
 }
 
 function parseRequest(config: InternalAxiosRequestConfig): StandInRequest {
-  const { pathname, searchParams } = new URL(config.url ?? '');
+  const { route, query } = parseTarget(config);
   const { data } = config;
   return {
-    route: `${config.method?.toUpperCase()} ${pathname.replace(ID_PATTERN, '{id}')}`,
-    id: ID_PATTERN.exec(pathname)?.[0] ?? '',
-    query: searchParams,
+    route: route.replace(ID_PATTERN, '{id}'),
+    id: ID_PATTERN.exec(route)?.[0] ?? '',
+    query,
     key: String(config.headers['Idempotency-Key'] ?? ''),
     body: data instanceof FormData ? Object.fromEntries(data) : JSON.parse(data ?? '{}'),
     config,
@@ -116,19 +117,17 @@ export class StandInServer {
     const request = parseRequest(config);
     this.requests.push(request);
     const { loss, refusal, requestDelayMs, responseDelayMs } = this.getFault(request) ?? {};
-    const response = { status: 200, statusText: '', headers: {}, config };
     await delay(requestDelayMs);
     if (refusal) {
       const { status, code, message = 'Refused.' } = refusal;
-      const data = { code, message };
-      throw new AxiosError('refused', undefined, config, null, { ...response, status, data });
+      throw createRefusalError(config, status, { code, message });
     }
-    const data = loss === 'request' ? undefined : await this.handle(request);
+    const data = loss === 'request' ? undefined : await this.handleRequest(request);
     await delay(responseDelayMs);
     if (loss) {
       throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
     }
-    return { ...response, data: JSON.stringify(data ?? {}) };
+    return createResponse(config, JSON.stringify(data ?? {}));
   };
 
   private incrementVersion(): number {
@@ -136,7 +135,7 @@ export class StandInServer {
     return ++this.version;
   }
 
-  private handle(request: StandInRequest): unknown {
+  private handleRequest(request: StandInRequest): unknown {
     const { route, id, query, key } = request;
     switch (route) {
       case 'POST /auth/verify':
@@ -148,7 +147,7 @@ export class StandInServer {
       case 'GET /senders':
         return { senders: this.senders };
       case 'GET /faxes':
-        return query.has('since') ? this.sync(query) : this.getPage(query);
+        return query.has('since') ? this.listChanges(query) : this.getPage(query);
       case 'GET /faxes/{id}':
         return this.faxes.get(id);
       case 'GET /faxes/{id}/timeline':
@@ -217,7 +216,7 @@ export class StandInServer {
     return this.createList({ faxes, nextCursor });
   }
 
-  private async sync(query: URLSearchParams): Promise<FaxList> {
+  private async listChanges(query: URLSearchParams): Promise<FaxList> {
     const since = Number(query.get('since'));
     if (since === this.version) {
       const change = new Promise<void>(resolve => this.heldPolls.push(resolve));

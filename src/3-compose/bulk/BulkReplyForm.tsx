@@ -21,8 +21,9 @@ import {
   useAppDispatch,
   type BulkReplyDraft,
 } from '../../store';
+import { MAX_COVER_TEXT_LENGTH } from '../../utils/limits';
 import { formatFaxCount } from '../../utils/text';
-import { coverTextSchema, MAX_COVER_TEXT_LENGTH } from '../coverText';
+import { coverTextSchema } from '../coverText';
 import { useConfirmSecondReply, useReplyConflict } from '../useConfirmSecondReply';
 import { useLeavePrompt } from '../useLeavePrompt';
 import {

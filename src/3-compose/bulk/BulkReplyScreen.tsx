@@ -9,15 +9,13 @@ import {
   useCachedFaxes,
   useWaitingSends,
 } from '../../store';
+import { MAX_BULK_REPLY_FAX_COUNT, MIN_BULK_REPLY_FAX_COUNT } from '../../utils/limits';
 import type { ScreenProps } from '../../utils/routes';
 import { FormSkeleton } from '../FormSkeleton';
 import { BulkProgress } from './BulkProgress';
 import { canBulkReply } from './bulkRecipients';
 import { BulkReplyForm } from './BulkReplyForm';
 import { QueuedBulkReply } from './QueuedBulkReply';
-
-const MIN_FAX_COUNT = 2;
-const MAX_FAX_COUNT = 50;
 
 function haveSameIds(first: string[], second: string[]): boolean {
   return first.length === second.length && first.every(id => second.includes(id));
@@ -45,7 +43,11 @@ export function BulkReplyScreen({ navigation, route }: ScreenProps<'BulkReply'>)
   if (queuedEntry?.write.kind === 'bulkReply') {
     return <QueuedBulkReply entryId={queuedEntry.id} body={queuedEntry.write.body} />;
   }
-  if (isLoading || faxes.length < MIN_FAX_COUNT || faxes.length > MAX_FAX_COUNT) {
+  if (
+    isLoading ||
+    faxes.length < MIN_BULK_REPLY_FAX_COUNT ||
+    faxes.length > MAX_BULK_REPLY_FAX_COUNT
+  ) {
     return (
       <Screen title="Bulk reply" dismissLabel="Close" onDismiss={navigation.goBack}>
         {isLoading ? (
@@ -53,7 +55,7 @@ export function BulkReplyScreen({ navigation, route }: ScreenProps<'BulkReply'>)
         ) : (
           <EmptyState
             icon="albums-outline"
-            title={`Choose ${MIN_FAX_COUNT} to ${MAX_FAX_COUNT} faxes`}
+            title={`Choose ${MIN_BULK_REPLY_FAX_COUNT} to ${MAX_BULK_REPLY_FAX_COUNT} faxes`}
             message="A bulk reply answers received faxes that aren't spam."
             action={{
               label: 'Go to Inbox',

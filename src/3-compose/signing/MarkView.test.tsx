@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { makeMutable } from 'react-native-reanimated';
-import { renderThemed } from '../../components/renderThemed';
+import { renderThemed } from '../../../dev/testing/renderThemed';
 import { MarkView } from './MarkView';
 
 test.each([

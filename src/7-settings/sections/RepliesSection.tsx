@@ -4,7 +4,7 @@ import type { Settings } from '../../api';
 import { GroupRow } from '../../components/GroupRow';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
-import { MAX_FAVOURITE_COUNTRY_COUNT, MAX_SWIPE_ACTION_COUNT } from '../limits';
+import { MAX_FAVOURITE_COUNTRY_COUNT, MAX_SWIPE_ACTION_COUNT } from '../../utils/limits';
 
 export function RepliesSection({ settings }: { settings: Settings }): ReactElement {
   const navigation = useNavigation();

@@ -13,7 +13,7 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SWIPE_ACTION_STYLES } from '../../components/swipeActions';
 import { Text } from '../../components/Text';
 import { showErrorToast } from '../../components/toast/toastQueue';
-import { MAX_SWIPE_ACTION_COUNT } from '../limits';
+import { MAX_SWIPE_ACTION_COUNT } from '../../utils/limits';
 import { PendingPage } from '../shared/PendingPage';
 import { SettingsPage } from '../shared/SettingsPage';
 import { useSaveSettings } from '../shared/useSaveSettings';

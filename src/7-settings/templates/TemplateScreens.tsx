@@ -4,7 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { SectionTitle } from '../../components/SectionTitle';
 import { TemplateText } from '../../components/TemplateText';
-import { MAX_COVER_SHEET_LENGTH, MAX_TEXT_TEMPLATE_LENGTH } from '../limits';
+import { MAX_COVER_TEXT_LENGTH, MAX_TEXT_TEMPLATE_LENGTH } from '../../utils/limits';
 import { PendingPage } from '../shared/PendingPage';
 import { SettingsPage } from '../shared/SettingsPage';
 import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
@@ -17,7 +17,7 @@ const COVER_SHEET: TemplateDefinition = {
   title: 'Cover sheet',
   introduction:
     "The message on your team's cover sheets. Anyone can adjust it before sending a fax.",
-  maxLength: MAX_COVER_SHEET_LENGTH,
+  maxLength: MAX_COVER_TEXT_LENGTH,
   Preview: CoverSheetPreview,
 };
 

@@ -1,13 +1,12 @@
-import { useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { format } from 'date-fns';
 import { useEffect } from 'react';
 import { useServices } from '../../services';
 import { callApi } from '../client';
 import { useExport } from '../files';
 import * as sdk from '../generated';
-import type { Fax, ReplyEvent } from '../generated';
+import type { Fax } from '../generated';
 import type { Mutation } from '../hooks';
-import { queryKeys } from '../queryKeys';
 import { evictFaxes } from '../sync/syncChanges';
 
 /** Under half of the server's 45-second expiry, so that one lost request leaves no gap. */
@@ -28,13 +27,6 @@ export function getFileBaseName({ receivedAt }: Fax): string {
 
 export function useDownloadFax(): Mutation<Fax, boolean> {
   return useExport(fax => ({ url: `/faxes/${fax.id}/download`, baseName: getFileBaseName(fax) }));
-}
-
-export function useReplies(id: string): UseQueryResult<ReplyEvent[]> {
-  return useQuery({
-    queryKey: queryKeys.replies(id),
-    queryFn: async () => (await callApi(() => sdk.listReplies({ path: { id } }))).replyEvents,
-  });
 }
 
 /** How many mounted components reply to each fax, by its ID. */

@@ -76,7 +76,7 @@ function applyChanges(context: ApiContext, changes: FaxList): void {
     storeFaxes(queryClient, faxes);
     refreshQueries(queryClient, [
       ...FAX_SUMMARY_KEYS,
-      ...faxes.flatMap(({ id }) => [queryKeys.timeline(id), queryKeys.replies(id)]),
+      ...faxes.map(({ id }) => queryKeys.timeline(id)),
       ...(faxes.some(fax => fax.outbound)
         ? [queryKeys.recentRecipients, queryKeys.recipient()]
         : []),
@@ -109,7 +109,6 @@ async function applyReset({ queryClient, files }: ApiContext, syncCursor: string
     ...FAX_SUMMARY_KEYS,
     queryKeys.fax(),
     queryKeys.timeline(),
-    queryKeys.replies(),
     queryKeys.deletedFaxes(),
   ]);
 }

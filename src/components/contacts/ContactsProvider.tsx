@@ -10,9 +10,9 @@ import {
   type ReactNode,
 } from 'react';
 import { profileQuery, sendersQuery, settingsQuery, type Sender } from '../../api';
-import { useServices, type Contact, type ContactsPermission } from '../../services';
+import { useServices, type ContactsPermission } from '../../services';
 import { useIsSignedIn } from '../../store';
-import { createContactIndex } from '../../utils/contactIndex';
+import { type Contact, createContactIndex } from '../../utils/contactIndex';
 import { getPhoneNumberCountry } from '../../utils/phoneNumbers';
 import { searchContacts, type ContactMatch } from './contactSearch';
 import { createParty, type Party, type PartyFallbacks } from './party';

@@ -1,5 +1,5 @@
-import type { Contact } from '../../services';
 import { createWordMatcher } from '../../store/offlineSearch';
+import type { Contact } from '../../utils/contactIndex';
 import { readPhoneNumber } from '../../utils/phoneNumbers';
 
 const DEFAULT_MAX_MATCH_COUNT = 100;

@@ -1,5 +1,5 @@
 import type { Fax, Sender } from '../../api';
-import type { Contact } from '../../services';
+import type { Contact } from '../../utils/contactIndex';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
 import { getInitials } from '../../utils/text';
 import { parseContactNumbers, type LabelledNumber } from './contactSearch';

@@ -3,7 +3,7 @@ import { updateFax, useAppDispatch } from '../../store';
 import { showUndoToast } from '../toast/toastQueue';
 
 /** Returns the update that restores what `update` changes in `fax`. */
-export function createReverseUpdate(fax: Fax, update: FaxUpdate): FaxUpdate {
+function createReverseUpdate(fax: Fax, update: FaxUpdate): FaxUpdate {
   const changesCategory = update.category !== undefined || update.categoryManual !== undefined;
   // Only a manual category can put a fax back in Spam.
   const isManual = fax.categoryManual || fax.category === 'Spam';

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { z } from 'zod';
+import { renderThemed } from '../../../dev/testing/renderThemed';
 import { phoneNumberSchema, toPhoneNumberInput } from '../../utils/phoneNumbers';
-import { renderThemed } from '../renderThemed';
 import { FormFields } from './FormFields';
 import { useZodForm } from './useZodForm';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { renderThemed } from '../renderThemed';
+import { renderThemed } from '../../../dev/testing/renderThemed';
 import { ModalsHiddenContext } from './ModalWindow';
 import { Sheet } from './Sheet';
 

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { renderThemed } from '../../../dev/testing/renderThemed';
 import { Button } from '../Button';
-import { renderThemed } from '../renderThemed';
 import { useConfirm } from './useConfirm';
 
 function DeleteButton({ onAnswer }) {

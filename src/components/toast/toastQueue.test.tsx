@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderThemed } from '../renderThemed';
+import { renderThemed } from '../../../dev/testing/renderThemed';
 import { showErrorToast, showToast, showUndoToast } from './toastQueue';
 
 beforeEach(() => {

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Linking, PermissionsAndroid, Platform } from 'react-native';
 import Contacts, { type Contact as LibraryContact } from 'react-native-contacts';
-import type { Contact, ContactsPermission, ContactsService } from '../contacts';
+import type { Contact } from '../../utils/contactIndex';
+import type { ContactsPermission, ContactsService } from '../contacts';
 
 const IOS_PERMISSIONS = {
   authorized: 'granted',

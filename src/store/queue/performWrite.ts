@@ -41,9 +41,7 @@ export async function performWrite(
     // The sync may have delivered the fax whose response was lost, which saves the upload.
     if (!findByKey(getFaxCache(queryClient).faxes, id)) {
       const options = await createUploadOptions(files, toOutboundForm(write.draft, write.toNumber));
-      await requestFax(queryClient, () =>
-        sdk.sendFax({ ...options, headers: { ...options.headers, ...headers } }),
-      );
+      await requestFax(queryClient, () => sdk.sendFax({ ...options, headers }));
     }
     return undefined;
   }

@@ -13,7 +13,7 @@ export function createIdempotencyKey(): string {
   return createUuid();
 }
 
-function enqueue(write: Write, idempotencyKey?: string): AppThunk {
+function enqueueWrite(write: Write, idempotencyKey?: string): AppThunk {
   return (dispatch, _getState, { flushState }) => {
     dispatch(writeEnqueued(write, idempotencyKey));
     flushState();
@@ -21,7 +21,7 @@ function enqueue(write: Write, idempotencyKey?: string): AppThunk {
 }
 
 export function updateFax(faxId: string, body: FaxUpdate): AppThunk {
-  return enqueue({ kind: 'update', faxId, body });
+  return enqueueWrite({ kind: 'update', faxId, body });
 }
 
 /** `fax` is the row as displayed. If a teammate changed its assignee first, a notice says so. */
@@ -30,20 +30,20 @@ export function assignFax(
   assigneeId: string | null,
 ): AppThunk {
   const body = { assigneeId, expectedAssigneeId: fax.assigneeId };
-  return enqueue({ kind: 'assignment', faxId: fax.id, body });
+  return enqueueWrite({ kind: 'assignment', faxId: fax.id, body });
 }
 
 /** `degrees` is the page's new clockwise rotation: 0, 90, 180 or 270. */
 export function rotatePage(faxId: string, pageNumber: number, degrees: number): AppThunk {
-  return enqueue({ kind: 'rotation', faxId, pageNumber, degrees });
+  return enqueueWrite({ kind: 'rotation', faxId, pageNumber, degrees });
 }
 
 export function addNote(faxId: string, text: string): AppThunk {
-  return enqueue({ kind: 'note', faxId, text });
+  return enqueueWrite({ kind: 'note', faxId, text });
 }
 
 export function logReply(faxId: string, method: 'phone' | 'text'): AppThunk {
-  return enqueue({ kind: 'replyLog', faxId, method });
+  return enqueueWrite({ kind: 'replyLog', faxId, method });
 }
 
 function getSeenVersion(faxIds: string[]): AppThunk<number | undefined> {
@@ -61,7 +61,7 @@ export function sendDraft(draftId: string, toNumber: string): AppThunk {
       const answeredFaxIds = draft.replyToFaxId ? [draft.replyToFaxId] : [];
       const seenVersion = draft.seenVersion ?? dispatch(getSeenVersion(answeredFaxIds));
       const sentDraft = { ...draft, seenVersion, refusalMessage: undefined };
-      dispatch(enqueue({ kind: 'send', draft: sentDraft, toNumber }, draft.idempotencyKey));
+      dispatch(enqueueWrite({ kind: 'send', draft: sentDraft, toNumber }, draft.idempotencyKey));
     }
   };
 }
@@ -70,7 +70,7 @@ export function sendDraft(draftId: string, toNumber: string): AppThunk {
 export function sendBulkReply(idempotencyKey: string, body: BulkReplyCreation): AppThunk {
   return dispatch => {
     const seenVersion = body.seenVersion ?? dispatch(getSeenVersion(body.faxIds));
-    dispatch(enqueue({ kind: 'bulkReply', body: { ...body, seenVersion } }, idempotencyKey));
+    dispatch(enqueueWrite({ kind: 'bulkReply', body: { ...body, seenVersion } }, idempotencyKey));
   };
 }
 

@@ -26,8 +26,7 @@ export function useWaitingSends(): FaxSendEntry[] {
   );
 }
 
-/** Returns how many faxes a waiting send puts on the line, at most: duplicates merge later. */
-export function countFaxes({ write }: FaxSendEntry): number {
+function countDestinations({ write }: FaxSendEntry): number {
   if (write.kind === 'send') {
     return 1;
   }
@@ -35,6 +34,11 @@ export function countFaxes({ write }: FaxSendEntry): number {
   const getDestination = (id: string): string =>
     recipients.find(({ faxId }) => faxId === id)?.toNumber ?? id;
   return new Set(faxIds.map(getDestination)).size;
+}
+
+/** Returns how many faxes `entries` transmit, at most: the server may merge more duplicates. */
+export function countFaxes(entries: FaxSendEntry[]): number {
+  return entries.reduce((total, entry) => total + countDestinations(entry), 0);
 }
 
 export type BulkReplyResult =

@@ -30,7 +30,7 @@ export interface QueueEntry<EntryWrite extends Write = Write> {
 
 export type FaxSendEntry = QueueEntry<SendWrite | BulkReplyWrite>;
 
-/** Whether the entry puts a fax on the line. */
+/** Whether the entry transmits a fax. */
 export function isFaxSendEntry(entry: QueueEntry): entry is FaxSendEntry {
   return entry.write.kind === 'send' || entry.write.kind === 'bulkReply';
 }

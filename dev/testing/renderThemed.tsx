@@ -1,9 +1,9 @@
 import { render, type RenderResult } from '@testing-library/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { ThemeProvider } from 'styled-components/native';
-import { darkTheme } from '../theme/theme';
-import { DialogProvider } from './sheet/DialogProvider';
-import { ToastProvider } from './toast/ToastProvider';
+import { darkTheme } from '../../src/theme/theme';
+import { DialogProvider } from '../../src/components/sheet/DialogProvider';
+import { ToastProvider } from '../../src/components/toast/ToastProvider';
 
 function Providers({ children }: { children: ReactNode }): ReactElement {
   return (
