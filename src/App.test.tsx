@@ -8,7 +8,7 @@ jest.useFakeTimers();
 const FAX = createFax({ status: 'Viewed' });
 
 async function renderApp(options = {}) {
-  const routes = { 'GET /faxes': createFaxList([FAX]) };
+  const routes = { 'GET /faxes': createFaxList([FAX]), [`GET /faxes/${FAX.id}`]: FAX };
   const { services } = await prepareDevice({ routes, ...options });
   render(<App services={services} />);
   await settle();
