@@ -36,7 +36,7 @@ type Composition struct {
 	Attachments []Attachment
 }
 
-// Attachment is a PDF, JPEG, PNG or TIFF file. Name is used only in refusals.
+// Attachment is a PDF, TIFF, JPEG, PNG, GIF or WebP file. Name is used only in refusals.
 type Attachment struct {
 	Name string
 	Data []byte

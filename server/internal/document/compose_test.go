@@ -37,7 +37,7 @@ func TestOutboundSamplesComposeAsTheManifestSays(t *testing.T) {
 			assert.Equal(t, image.Pt(1734, 2244), page.Rect.Size())
 			assert.Greater(t, measureBlackFraction(page, 0, 1), 0.003, "expected text")
 			blankArea := page.SubImage(image.Rect(300, 1700, 1400, 1900)).(*image.Gray)
-			assert.Empty(t, findInkBounds(blankArea), "expected white paper below the text")
+			assert.Empty(t, documenttest.FindInkBounds(blankArea), "expected white paper below the text")
 		})
 	}
 }
@@ -66,7 +66,7 @@ func TestLandscapePageIsFittedUprightWithoutCropping(t *testing.T) {
 	t.Parallel()
 	composed := compose(t, attachData("black.pdf", documenttest.BuildPDF(1, "0 0 792 612", "0 0 792 612 re f", "")))
 
-	actual := findInkBounds(renderPage(t, composed.PDF, 1))
+	actual := documenttest.FindInkBounds(renderPage(t, composed.PDF, 1))
 	assert.InDelta(t, 1734, actual.Dx(), 1)
 	assert.InEpsilon(t, 792.0/612, measureAspectRatio(actual), 0.01)
 }

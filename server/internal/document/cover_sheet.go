@@ -37,13 +37,14 @@ type CoverSheet struct {
 	Message        string
 }
 
-// Validate applies CheckPrintable to every value.
+// Validate refuses a character that the fonts lack. It draws nothing, so it is cheap. The message
+// comes last, because its placeholders repeat the recipient's name and organisation.
 func (c CoverSheet) Validate() error {
 	return cmp.Or(
-		CheckPrintable("coverText", c.Message),
-		CheckPrintable("recipientName", c.ToName),
-		CheckPrintable("recipientOrganisation", c.ToOrganisation),
-		CheckPrintable("", strings.Join([]string{c.FromName, c.FromNumber, c.ToNumber, c.Date}, " ")),
+		checkPrintable("", "your name or your team's name", c.FromName),
+		checkPrintable("recipientName", "the recipient's name", c.ToName),
+		checkPrintable("recipientOrganisation", "the recipient's organisation", c.ToOrganisation),
+		checkPrintable("coverText", "the message", c.Message),
 	)
 }
 

@@ -8,6 +8,7 @@ import (
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/document"
+	"faxroom/server/internal/document/documenttest"
 )
 
 func TestAccentsGreekAndCyrillicArePrintable(t *testing.T) {
@@ -18,7 +19,7 @@ func TestAccentsGreekAndCyrillicArePrintable(t *testing.T) {
 		"Спасибо, Ґанна",
 		"“£5” – €6…\r\n\t10:30\u202fam \u202d+44\u202c non\u2011breaking",
 	} {
-		assert.NoError(t, document.CheckPrintable("coverText", text), text)
+		assert.NoError(t, document.CoverSheet{Message: text}.Validate(), text)
 	}
 }
 
@@ -56,7 +57,7 @@ func TestLongCoverTextContinuesOnFurtherPagesWithinTheMargins(t *testing.T) {
 			assert.Equal(t, 2, composed.PageCount)
 			for index := range composed.PageCount {
 				page := renderPage(t, composed.PDF, index+1)
-				assert.True(t, findInkBounds(page).In(page.Rect.Inset(100)))
+				assert.True(t, documenttest.FindInkBounds(page).In(page.Rect.Inset(100)))
 			}
 		})
 	}
@@ -67,4 +68,14 @@ func TestRepeatedBlankLinesDoNotAddPages(t *testing.T) {
 	composed := compose(t, document.Composition{CoverSheet: &document.CoverSheet{Message: "a" + strings.Repeat("\n", 998) + "b"}})
 
 	assert.Equal(t, 1, composed.PageCount)
+}
+
+func TestUnprintableNameIsNotBlamedOnTheMessage(t *testing.T) {
+	t.Parallel()
+	for expected, sheet := range map[string]document.CoverSheet{
+		"in the recipient's name":          {ToName: "王", Message: "Hello 王"},
+		"in your name or your team's name": {FromName: "王, Harbour Clinic", Message: "Hello"},
+	} {
+		assertRefusal(t, sheet.Validate(), apperror.CodeInvalid, expected)
+	}
 }

@@ -3,8 +3,7 @@ package document
 import (
 	"errors"
 	"fmt"
-
-	"golang.org/x/image/tiff"
+	"image/jpeg"
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/document/faxtiff"
@@ -16,7 +15,7 @@ const faxSubject = "This fax"
 var (
 	errEmpty             = errors.New("file is empty")
 	errNotFaxFormat      = errors.New("format is neither PDF nor TIFF")
-	errUnsupportedFormat = errors.New("format is none of PDF, TIFF, JPEG and PNG")
+	errUnsupportedFormat = errors.New("format is neither PDF, TIFF nor a supported picture")
 	errMalformed         = errors.New("file is malformed")
 	errTooManyPages      = errors.New("page count exceeds MaxPageCount")
 	errTooManyPixels     = errors.New("page exceeds MaxPagePixelCount or maxPageDecodeBytes")
@@ -46,8 +45,10 @@ func explainError(err error, subject, field string) error {
 		code, cause = apperror.CodeTooLarge, fmt.Sprintf("has more than %d pages.", MaxPageCount)
 	case errors.Is(err, errTooManyPixels):
 		code, cause = apperror.CodeTooLarge, "is too large a picture to read."
-	case errors.As(err, new(tiff.UnsupportedError)):
+	case errors.Is(err, faxtiff.ErrUnsupported):
 		cause = "is a kind of TIFF that can't be read. Try it as a PDF."
+	case errors.As(err, new(jpeg.UnsupportedError)):
+		cause = "is a kind of JPEG that can't be read. Try it as a PDF or PNG."
 	case errors.Is(err, errComposedTooLarge):
 		code, cause = apperror.CodeTooLarge, "makes this fax too large to send. Send it in smaller parts."
 	case errors.Is(err, errMalformed), errors.Is(err, pdfrender.ErrMalformed):

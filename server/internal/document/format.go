@@ -21,6 +21,8 @@ const (
 const (
 	formatJPEG    Format = "jpeg"
 	formatPNG     Format = "png"
+	formatGIF     Format = "gif"
+	formatWebP    Format = "webp"
 	formatUnknown Format = ""
 )
 
@@ -47,6 +49,10 @@ func detectFormat(data []byte) Format {
 		return formatPNG
 	case bytes.HasPrefix(data, []byte("\xFF\xD8\xFF")):
 		return formatJPEG
+	case bytes.HasPrefix(data, []byte("GIF87a")), bytes.HasPrefix(data, []byte("GIF89a")):
+		return formatGIF
+	case bytes.HasPrefix(data, []byte("RIFF")) && bytes.HasPrefix(data[min(len(data), 8):], []byte("WEBP")):
+		return formatWebP
 	case bytes.Contains(data[:min(len(data), maxPDFHeaderOffset)], []byte("%PDF-")):
 		return FormatPDF
 	default:

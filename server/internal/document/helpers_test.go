@@ -3,7 +3,6 @@ package document_test
 import (
 	"bytes"
 	"image"
-	"image/png"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -16,18 +15,11 @@ import (
 
 var processor = documenttest.GetProcessor()
 
-func decodeGrayPNG(t testing.TB, data []byte) *image.Gray {
-	t.Helper()
-	decoded, err := png.Decode(bytes.NewReader(data))
-	require.NoError(t, err)
-	return decoded.(*image.Gray)
-}
-
 func renderPage(t testing.TB, data []byte, pageNumber int) *image.Gray {
 	t.Helper()
 	page, err := processor.RenderPage(t.Context(), data, pageNumber)
 	require.NoError(t, err)
-	return decodeGrayPNG(t, page.PNG)
+	return documenttest.DecodePage(t, page.PNG)
 }
 
 func compose(t testing.TB, composition document.Composition) document.Composed {
@@ -63,15 +55,4 @@ func measureBlackFraction(page *image.Gray, top, bottom float64) float64 {
 	height := float64(page.Rect.Dy())
 	pixels := page.Pix[int(top*height)*page.Stride : int(bottom*height)*page.Stride]
 	return float64(bytes.Count(pixels, []byte{0})) / float64(len(pixels))
-}
-
-func findInkBounds(page *image.Gray) image.Rectangle {
-	var bounds image.Rectangle
-	for y := range page.Rect.Dy() {
-		row := page.Pix[y*page.Stride:][:page.Rect.Dx()]
-		if firstX := bytes.IndexByte(row, 0); firstX >= 0 {
-			bounds = bounds.Union(image.Rect(firstX, y, bytes.LastIndexByte(row, 0)+1, y+1))
-		}
-	}
-	return bounds
 }

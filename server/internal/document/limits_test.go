@@ -18,9 +18,9 @@ import (
 )
 
 const (
-	compressionTag     = 259
-	compressionJPEG    = 7
-	compressionDeflate = 8
+	compressionTag  = 259
+	compressionJPEG = 7
+	compressionLZMA = 34925
 )
 
 var tinyPage = bitmap.New(image.Pt(8, 8))
@@ -32,8 +32,8 @@ func buildSlowPDF() []byte {
 
 func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 	t.Parallel()
-	deflateTIFF := documenttest.BuildTIFF(bitmap.New(image.Pt(9000, 9000)))
-	documenttest.SetTIFFTag(t, deflateTIFF, compressionTag, compressionDeflate)
+	jpegTIFF := documenttest.BuildTIFF(bitmap.New(image.Pt(9000, 9000)))
+	documenttest.SetTIFFTag(t, jpegTIFF, compressionTag, compressionJPEG)
 
 	for name, testCase := range map[string]struct {
 		data            []byte
@@ -41,7 +41,7 @@ func TestFilesBeyondTheLimitsAreRefused(t *testing.T) {
 		expectedMessage string
 	}{
 		"huge.tif":        {documenttest.BuildHugeTIFF(t), apperror.CodeTooLarge, "is too large"},
-		"one_strip.tif":   {deflateTIFF, apperror.CodeTooLarge, "is too large"},
+		"one_strip.tif":   {jpegTIFF, apperror.CodeTooLarge, "is too large"},
 		"huge.png":        {documenttest.BuildPNGHeader(10_001, 10_000, 1, 0), apperror.CodeTooLarge, "is too large"},
 		"deep_colour.png": {documenttest.BuildPNGHeader(10_000, 10_000, 16, 6), apperror.CodeTooLarge, "is too large"},
 		"loop.tif":        {documenttest.BuildLoopingTIFF(), apperror.CodeUnreadableDocument, "is damaged"},
@@ -120,7 +120,7 @@ func TestPageThatExhaustsTheLargeInstanceIsRefused(t *testing.T) {
 func TestUnsupportedTIFFCompressionIsNotCalledDamage(t *testing.T) {
 	t.Parallel()
 	data := documenttest.BuildTIFF(tinyPage)
-	documenttest.SetTIFFTag(t, data, compressionTag, compressionJPEG)
+	documenttest.SetTIFFTag(t, data, compressionTag, compressionLZMA)
 
 	_, err := processor.Compose(t.Context(), attachData("scan.tif", data))
 

@@ -61,7 +61,7 @@ func (m Mark) validate(pageNumber int) error {
 		if strings.TrimSpace(m.Text) == "" || utf8.RuneCountInString(m.Text) > maxMarkTextLength {
 			return refuse(fmt.Sprintf("needs between 1 and %d characters of text.", maxMarkTextLength))
 		}
-		return CheckPrintable(sourcePagesField, m.Text)
+		return checkPrintable(sourcePagesField, fmt.Sprintf("the text on page %d", pageNumber), m.Text)
 	case MarkKindSignature:
 		if len(m.Strokes) == 0 || slices.ContainsFunc(m.Strokes, isInvalidStroke) {
 			return refuse("has a signature that can't be read. Draw it again.")

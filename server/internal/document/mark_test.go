@@ -16,22 +16,17 @@ import (
 )
 
 // fractionBounds is left, top, right and bottom as fractions of a page.
-type fractionBounds []float64
+type fractionBounds = []float64
 
 func renderSourcePage(t *testing.T, fax []byte, page document.SourcePage) *image.Gray {
 	t.Helper()
 	return renderPage(t, compose(t, document.Composition{SourceFax: fax, SourcePages: []document.SourcePage{page}}).PDF, 1)
 }
 
-func measureInk(page *image.Gray) fractionBounds {
-	ink, width, height := findInkBounds(page), float64(page.Rect.Dx()), float64(page.Rect.Dy())
-	return fractionBounds{float64(ink.Min.X) / width, float64(ink.Min.Y) / height, float64(ink.Max.X) / width, float64(ink.Max.Y) / height}
-}
-
 func measureMarkOnBlankPage(t *testing.T, mark document.Mark) fractionBounds {
 	t.Helper()
 	blankFax := documenttest.BuildTIFF(bitmap.New(image.Pt(1728, 2244)))
-	return measureInk(renderSourcePage(t, blankFax, document.SourcePage{PageNumber: 1, Marks: []document.Mark{mark}}))
+	return documenttest.MeasureInk(renderSourcePage(t, blankFax, document.SourcePage{PageNumber: 1, Marks: []document.Mark{mark}}))
 }
 
 func TestSignatureLandsWithinOnePercent(t *testing.T) {
@@ -46,11 +41,8 @@ func TestSignatureLandsWithinOnePercent(t *testing.T) {
 			fax := documenttest.ReadFile(t, "inbound/"+testCase.file)
 			unsigned := renderSourcePage(t, fax, document.SourcePage{PageNumber: 1, Rotation: testCase.rotation})
 			signed := renderSourcePage(t, fax, document.SourcePage{PageNumber: 1, Rotation: testCase.rotation, Marks: []document.Mark{signature}})
-			for index, level := range unsigned.Pix {
-				signed.Pix[index] |= ^level // Erases the page's own ink.
-			}
 
-			assert.InDeltaSlice(t, fractionBounds{0.55, 0.7, 0.85, 0.8}, measureInk(signed), 0.01)
+			assert.InDeltaSlice(t, fractionBounds{0.55, 0.7, 0.85, 0.8}, documenttest.MeasureDifference(signed, unsigned), 0.01)
 		})
 	}
 }
@@ -60,7 +52,7 @@ func TestRotationIsClockwise(t *testing.T) {
 	page := bitmap.New(image.Pt(1728, 2200))
 	page.FillRectangle(image.Rect(0, 0, 864, 220))
 	for rotation, expected := range map[int]fractionBounds{90: {0.9, 0, 1, 0.5}, 180: {0.5, 0.9, 1, 1}, 270: {0, 0.5, 0.1, 1}} {
-		actual := measureInk(renderSourcePage(t, documenttest.BuildTIFF(page), document.SourcePage{PageNumber: 1, Rotation: rotation}))
+		actual := documenttest.MeasureInk(renderSourcePage(t, documenttest.BuildTIFF(page), document.SourcePage{PageNumber: 1, Rotation: rotation}))
 		assert.InDeltaSlice(t, expected, actual, 0.001, "rotation %d", rotation)
 	}
 }

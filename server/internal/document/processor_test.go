@@ -31,7 +31,7 @@ func TestInboundSamplesRenderAsTheManifestSays(t *testing.T) {
 			for index, expected := range sample.Pages[:min(len(sample.Pages), 3)] {
 				page, err := processor.RenderPage(t.Context(), data, index+1)
 				require.NoError(t, err)
-				actual := decodeGrayPNG(t, page.PNG)
+				actual := documenttest.DecodePage(t, page.PNG)
 				assert.InEpsilon(t, expected.AspectRatio, measureAspectRatio(actual.Rect), 0.02)
 				if expected.BlackFraction > 0 {
 					assert.InEpsilon(t, expected.BlackFraction, measureBlackFraction(actual, 0, 1), 0.15)
@@ -56,7 +56,7 @@ func TestTruncatedPageShowsWhatArrivedAndIsWhiteBelow(t *testing.T) {
 	page, err := processor.RenderPage(t.Context(), documenttest.ReadFile(t, "inbound/truncated_last_strip.tif"), 3)
 	require.NoError(t, err)
 
-	actual := decodeGrayPNG(t, page.PNG)
+	actual := documenttest.DecodePage(t, page.PNG)
 	assert.True(t, page.IsIncomplete)
 	assert.Greater(t, measureBlackFraction(actual, 0, 0.25), 0.02)
 	assert.Zero(t, measureBlackFraction(actual, 0.6, 1))
@@ -86,7 +86,7 @@ func TestThumbnailIsSmallAndGrey(t *testing.T) {
 	page, err := processor.RenderThumbnail(t.Context(), documenttest.ReadFile(t, "inbound/g4_standard.tif"), 1)
 	require.NoError(t, err)
 
-	actual := decodeGrayPNG(t, page.PNG)
+	actual := documenttest.DecodePage(t, page.PNG)
 	assert.Equal(t, image.Pt(200, 260), actual.Rect.Size())
 	assert.True(t, slices.ContainsFunc(actual.Pix, func(level byte) bool { return level > 64 && level < 192 }))
 }

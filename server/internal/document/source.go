@@ -51,7 +51,7 @@ func (p *Processor) openSource(ctx context.Context, data []byte) (source, error)
 		return p.openTIFF(data)
 	case FormatPDF:
 		return p.openPDF(ctx, data)
-	case formatJPEG, formatPNG:
+	case formatJPEG, formatPNG, formatGIF, formatWebP:
 		return p.openPicture(data, format)
 	default:
 		return nil, errUnsupportedFormat

@@ -7,9 +7,12 @@ import (
 	"encoding/binary"
 	"image"
 	"image/color"
-	_ "image/jpeg" // Registers the format for image.Decode.
+	_ "image/gif" // The blank imports register their formats for image.Decode.
+	_ "image/jpeg"
 	_ "image/png"
 	"io"
+
+	_ "golang.org/x/image/webp"
 
 	"faxroom/server/internal/document/bitmap"
 	"faxroom/server/internal/document/faxtiff"
@@ -22,7 +25,7 @@ const (
 	pngInterlaceOffset         = 28
 )
 
-// pictureSource is a JPEG or PNG file, which has one page.
+// pictureSource is a JPEG, PNG, GIF or WebP file. Its one page is an animated GIF's first frame.
 type pictureSource struct {
 	processor   *Processor
 	data        []byte
@@ -43,10 +46,16 @@ func (p *Processor) openPicture(data []byte, format Format) (source, error) {
 		size:         image.Pt(config.Width, config.Height),
 		bitsPerPixel: getBitsPerPixel(config.ColorModel),
 	}
-	if format == formatJPEG {
+	switch format {
+	case formatJPEG:
 		picture.readJPEGSegments()
-	} else if isInterlaced := data[pngInterlaceOffset] != 0; isInterlaced {
-		picture.bitsPerPixel *= 2
+	case formatPNG:
+		if isInterlaced := data[pngInterlaceOffset] != 0; isInterlaced {
+			picture.bitsPerPixel *= 2
+		}
+	case formatWebP:
+		// The header does not tell whether the coding is lossless, which is decoded via copies.
+		picture.bitsPerPixel = 96
 	}
 	return picture, checkPageSize(picture.size)
 }

@@ -48,7 +48,7 @@ func (s tiffSource) decodePage(ctx context.Context, pageIndex int, selectSize si
 		}
 		return decodedPage{Bitmap: stored.Scale(size).Orient(page.Orientation()), isIncomplete: isIncomplete}, nil
 	}
-	picture, err := page.DecodeImage()
+	picture, err := page.DecodeGray()
 	if err != nil {
 		return decodedPage{}, wrapMalformed(err)
 	}

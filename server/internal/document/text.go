@@ -9,9 +9,9 @@ import (
 	"faxroom/server/internal/document/typeset"
 )
 
-// CheckPrintable refuses text that has a character the fonts lack, naming the character and the
-// request field. It draws nothing, so it is cheap enough to call on every request.
-func CheckPrintable(field, text string) error {
+// checkPrintable refuses text that has a character the fonts lack. The refusal names the character,
+// the request field, and source, which tells the user where the text comes from.
+func checkPrintable(field, source, text string) error {
 	for _, character := range typeset.Normalize(text) {
 		if typeset.IsPrintable(character) {
 			continue
@@ -20,7 +20,7 @@ func CheckPrintable(field, text string) error {
 		if unicode.IsGraphic(character) {
 			name = fmt.Sprintf("“%c” (%s)", character, name)
 		}
-		return apperror.NewInvalid(field, fmt.Sprintf("The character %s can't be printed on a fax. Remove or replace it.", name))
+		return apperror.NewInvalid(field, fmt.Sprintf("The character %s in %s can't be printed on a fax. Remove or replace it.", name, source))
 	}
 	return nil
 }

@@ -1,9 +1,7 @@
 package fax_test
 
 import (
-	"bytes"
 	"image"
-	"image/png"
 	"net/http"
 	"testing"
 
@@ -25,21 +23,7 @@ func (team sendingTeam) buildSourceFields(source openapi.Fax, pages ...openapi.S
 
 func (team sendingTeam) transmitSourcePage(source openapi.Fax, page openapi.SourcePage) *image.Gray {
 	transmitted := team.waitForTransmittedPDF(team.send(team.buildSourceFields(source, page)).ID)
-	decoded, err := png.Decode(bytes.NewReader(team.renderPage(transmitted, 1)))
-	require.NoError(team.t, err)
-	return decoded.(*image.Gray)
-}
-
-// measureDifference returns the left, top, right and bottom of the differing pixels, as fractions.
-func measureDifference(first, second *image.Gray) []float64 {
-	var bounds image.Rectangle
-	for index := range first.Pix {
-		if x, y := index%first.Stride, index/first.Stride; first.Pix[index] != second.Pix[index] {
-			bounds = bounds.Union(image.Rect(x, y, x+1, y+1))
-		}
-	}
-	width, height := float64(first.Rect.Dx()), float64(first.Rect.Dy())
-	return []float64{float64(bounds.Min.X) / width, float64(bounds.Min.Y) / height, float64(bounds.Max.X) / width, float64(bounds.Max.Y) / height}
+	return documenttest.DecodePage(team.t, team.renderPage(transmitted, 1))
 }
 
 func TestTransmittedMarkIsWithinOnePercentOfItsPosition(t *testing.T) {
@@ -59,7 +43,7 @@ func TestTransmittedMarkIsWithinOnePercentOfItsPosition(t *testing.T) {
 			signed := team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Rotation: testCase.rotation, Marks: []openapi.Mark{signature}})
 
 			unsigned := team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Rotation: testCase.rotation})
-			require.InDeltaSlice(t, []float64{0.55, 0.7, 0.85, 0.8}, measureDifference(signed, unsigned), 0.01)
+			require.InDeltaSlice(t, []float64{0.55, 0.7, 0.85, 0.8}, documenttest.MeasureDifference(signed, unsigned), 0.01)
 		})
 	}
 }

@@ -10,28 +10,11 @@ import (
 )
 
 const (
-	tagNewSubfileType  = 254
-	tagImageWidth      = 256
-	tagImageLength     = 257
-	tagBitsPerSample   = 258
-	tagCompression     = 259
-	tagPhotometric     = 262
-	tagFillOrder       = 266
-	tagStripOffsets    = 273
-	tagOrientation     = 274
-	tagSamplesPerPixel = 277
-	tagRowsPerStrip    = 278
-	tagStripByteCounts = 279
-	tagXResolution     = 282
-	tagYResolution     = 283
-	tagT4Options       = 292
-	tagResolutionUnit  = 296
-	tagTileWidth       = 322
-
-	typeByte     = 1
-	typeShort    = 3
-	typeLong     = 4
-	typeRational = 5
+	typeByte      = 1
+	typeShort     = 3
+	typeLong      = 4
+	typeRational  = 5
+	typeUndefined = 7
 
 	headerSize = 8
 	entrySize  = 12
@@ -41,10 +24,13 @@ const (
 )
 
 // valueSizes maps a field type to the size of one value in bytes.
-var valueSizes = map[uint16]int{typeByte: 1, typeShort: 2, typeLong: 4, typeRational: 8}
+var valueSizes = map[uint16]int{typeByte: 1, typeShort: 2, typeLong: 4, typeRational: 8, typeUndefined: 1}
 
 // ErrTooManyPages is returned by Parse for a file with more than maxPageCount pages.
 var ErrTooManyPages = errors.New("TIFF page count exceeds maxPageCount")
+
+// ErrUnsupported means that a file is valid, but uses a feature that this package does not read.
+var ErrUnsupported = errors.New("TIFF feature is unsupported")
 
 // File is the list of a TIFF file's pages.
 type File struct {
@@ -57,19 +43,25 @@ type File struct {
 type Page struct {
 	data      []byte
 	byteOrder binary.ByteOrder
-	offset    int
 	entries   []byte
 }
 
-// HasSignature reports whether data starts with a TIFF header.
+// HasSignature reports whether data starts with a TIFF or BigTIFF header.
 func HasSignature(data []byte) bool {
-	return bytes.HasPrefix(data, []byte(littleEndianSignature)) || bytes.HasPrefix(data, []byte(bigEndianSignature))
+	return bytes.HasPrefix(data, []byte(littleEndianSignature)) || bytes.HasPrefix(data, []byte(bigEndianSignature)) || isBigTIFF(data)
+}
+
+func isBigTIFF(data []byte) bool {
+	return bytes.HasPrefix(data, []byte("II+\x00")) || bytes.HasPrefix(data, []byte("MM\x00+"))
 }
 
 // Parse walks the chain of directories in data without decoding any pixels.
 func Parse(data []byte, maxPageCount int) (File, error) {
 	if len(data) < headerSize || !HasSignature(data) {
 		return File{}, errors.New("data has no TIFF header")
+	}
+	if isBigTIFF(data) {
+		return File{}, fmt.Errorf("%w: BigTIFF", ErrUnsupported)
 	}
 	var byteOrder binary.ByteOrder = binary.LittleEndian
 	if data[0] == bigEndianSignature[0] {
@@ -112,7 +104,7 @@ func readDirectory(data []byte, byteOrder binary.ByteOrder, offset int) (page Pa
 	if endOffset == entriesOffset || endOffset+4 > len(data) {
 		return Page{}, 0, false
 	}
-	page = Page{data: data, byteOrder: byteOrder, offset: offset, entries: data[entriesOffset:endOffset]}
+	page = Page{data: data, byteOrder: byteOrder, entries: data[entriesOffset:endOffset]}
 	return page, int(byteOrder.Uint32(data[endOffset:])), true
 }
 

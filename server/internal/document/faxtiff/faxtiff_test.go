@@ -26,9 +26,9 @@ func decodePage(t *testing.T, page faxtiff.Page) *bitmap.Bitmap {
 		require.NoError(t, err)
 		return decoded
 	}
-	picture, err := page.DecodeImage()
+	picture, err := page.DecodeGray()
 	require.NoError(t, err)
-	return bitmap.Halftone(picture.(*image.Gray))
+	return bitmap.Halftone(picture)
 }
 
 func buildSmallFile(dotsPerInch int, size image.Point) (*bitmap.Bitmap, []byte) {
@@ -83,9 +83,9 @@ func FuzzParse(f *testing.F) {
 	for _, name := range []string{"g4_fill_order_2.tif", "truncated_last_strip.tif"} {
 		f.Add(documenttest.ReadFile(f, "inbound/"+name)[:600])
 	}
-	var grayFile bytes.Buffer
-	require.NoError(f, tiff.Encode(&grayFile, image.NewGray(image.Rect(0, 0, 4, 4)), nil))
-	f.Add(grayFile.Bytes())
+	for _, name := range []string{"tiled_g3_2d", "tiled_packbits_lsb", "grey_alpha", "palette", "rgb_predictor", "jpeg_strips"} {
+		f.Add(documenttest.ReadFile(f, "encodings/"+name+".tif"))
+	}
 
 	f.Fuzz(func(t *testing.T, data []byte) {
 		file, err := faxtiff.Parse(data, 4)
@@ -102,7 +102,7 @@ func FuzzParse(f *testing.F) {
 				continue
 			}
 			if !page.IsFaxCoded() {
-				_, _ = page.DecodeImage()
+				_, _ = page.DecodeGray()
 			} else if decoded, _, err := page.DecodeBitmap(); err == nil {
 				require.Equal(t, size, decoded.Size())
 			}

@@ -10,8 +10,6 @@ import (
 const (
 	// maxPixelAspectRatio bounds a plausible ratio of the two resolutions; 408 x 98 dpi is 4.2.
 	maxPixelAspectRatio = 5
-	// maxStripCount bounds the work on a directory; a page has at most one strip per row.
-	maxStripCount = 1 << 16
 
 	faxWidth = 1728
 	// A legal-size page at standard resolution has 1,372 rows; a letter page at fine has 2,156.
@@ -48,41 +46,15 @@ func (p Page) EstimateDecodeBitsPerPixel() int {
 	if p.IsFaxCoded() {
 		return 4 // The packed page, and its scaled, oriented and encoded copies.
 	}
-	imageBits := max(min(p.getValue(tagBitsPerSample, 1), 16), 8)
-	if p.getValue(tagSamplesPerPixel, 1) > 1 || p.getValue(tagPhotometric, 0) == photometricRGB {
-		imageBits *= 4
+	const grayBits = 2 * 8 // The page, and its scaled copy.
+	if p.getValue(tagCompression, compressionNone) != compressionJPEG {
+		return grayBits
 	}
-	// x/image/tiff expands one strip or tile at a time, to at most 64 bits a pixel, in a buffer that doubles.
-	blockBits, height := 2*64, p.StoredSize().Y
-	if rowsPerStrip := p.getValue(tagRowsPerStrip, 0); rowsPerStrip > 0 && rowsPerStrip < height && p.getValue(tagTileWidth, 0) == 0 {
-		blockBits = blockBits*rowsPerStrip/height + 1
-	}
-	const grayCopyBits = 8
-	return imageBits + blockBits + grayCopyBits
-}
-
-// IsTruncated reports whether the page's pixel data extends past the end of the file.
-func (p Page) IsTruncated() bool {
-	_, isTruncated := p.getStrips(p.data)
-	return isTruncated
-}
-
-// getStrips returns the page's strips as slices of data, which is p.data or a copy of it.
-func (p Page) getStrips(data []byte) (strips [][]byte, isTruncated bool) {
-	offsets := p.getValues(tagStripOffsets, maxStripCount)
-	byteCounts := p.getValues(tagStripByteCounts, maxStripCount)
-	for index, offset := range offsets {
-		// Some writers leave the byte count out or at zero, so the strip runs up to whatever follows.
-		endOffset := max(len(data), offset+1)
-		if index < len(byteCounts) && byteCounts[index] > 0 {
-			endOffset = offset + byteCounts[index]
-		} else if index+1 < len(offsets) && offsets[index+1] >= offset {
-			endOffset = offsets[index+1]
-		}
-		isTruncated = isTruncated || endOffset > len(data)
-		strips = append(strips, data[min(offset, len(data)):min(endOffset, len(data))])
-	}
-	return strips, isTruncated
+	// image/jpeg decodes a whole block, and keeps 32 bits for each of up to 4 samples of a progressive one.
+	const jpegBits = 4*32 + 64
+	pageSize, blockSize := p.StoredSize(), p.getBlockSize()
+	blockFraction := float64(blockSize.X) * float64(blockSize.Y) / max(float64(pageSize.X)*float64(pageSize.Y), 1)
+	return grayBits + int(math.Ceil(min(jpegBits*blockFraction, math.MaxInt32)))
 }
 
 // ReadEXIFOrientation returns the Orientation tag of an EXIF block, which has the layout of a TIFF file.
