@@ -2,7 +2,7 @@ openapi: '3.1.0'
 info:
   title: Faxroom API
   version: '1.0.0'
-  description: 'A resource of another workspace is 404. Without a trial or subscription, the fax, activity and bulletin routes are 402.'
+  description: 'A resource of another workspace is 404. Without a trial or subscription, the fax, sender, activity and bulletin routes are 402.'
 security: [{ bearer: [] }]
 paths:
   /healthz:
@@ -351,7 +351,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     delete:
       operationId: deleteFax
-      summary: 'Log the fax, then delete it here and at the provider'
+      summary: 'Log the fax, then delete it here and at the provider; 409 while it is being sent'
       parameters: [{ $ref: '#/components/parameters/Id' }]
       responses:
         '204': { description: OK. }
@@ -554,7 +554,7 @@ paths:
   /outbound-previews:
     post:
       operationId: createOutboundPreview
-      summary: Render the pages that this form would send; kept for an hour
+      summary: "Render the pages that this form would send; kept for an hour, or until this member's next preview"
       requestBody:
         required: true
         content:
@@ -662,7 +662,7 @@ paths:
         default: { $ref: '#/components/responses/Error' }
     post:
       operationId: addSpamNumber
-      summary: Add a spam number; adding it again returns the same entry
+      summary: Add a spam number (owner, or a member if it has sent a fax); a repeat returns the same entry
       requestBody:
         required: true
         content:
@@ -785,7 +785,7 @@ paths:
   /bulletins:
     get:
       operationId: listBulletins
-      summary: 'List bulletins, newest first'
+      summary: 'List the newest 100 bulletins'
       responses:
         '200':
           description: OK.
@@ -802,7 +802,7 @@ paths:
   /support:
     get:
       operationId: listSupportMessages
-      summary: "List this account's messages, newest first"
+      summary: "List this account's newest 50 messages"
       responses:
         '200':
           description: OK.
@@ -1208,6 +1208,7 @@ components:
       x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
     FaxFilter:
       type: string
+      description: 'Only the `sent` filters list outbound faxes. `all`, `new`, `awaiting_reply` and `mine` leave out archived and hidden faxes, and `sent_failed` archived ones.'
       enum:
         - all
         - new
@@ -1220,7 +1221,7 @@ components:
         - sent_in_progress
         - sent_completed
         - sent_failed
-      x-oapi-codegen-extra-tags: { validate: 'omitnil,enum' }
+      x-oapi-codegen-extra-tags: { validate: 'omitzero,enum' }
     ReplyMethod:
       type: string
       enum: [fax, phone, text]
@@ -1383,7 +1384,7 @@ components:
         providerStaleSince:
           type: [string, 'null']
           format: date-time
-          description: 'The last successful poll of the provider, only when it is over 5 minutes old.'
+          description: "The last successful poll of the provider, or else the workspace's creation, only when it is over 5 minutes old."
     FaxCounts:
       type: object
       description: Each count stops at 100.
@@ -1399,7 +1400,7 @@ components:
         sentFailed: { type: integer }
     FaxUpdate:
       type: object
-      description: '`status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`.'
+      description: "`status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`. An outbound fax's category cannot be changed."
       properties:
         status: { $ref: '#/components/schemas/FaxStatus' }
         category: { $ref: '#/components/schemas/FaxCategory' }
@@ -1419,7 +1420,7 @@ components:
         expectedAssigneeId:
           type: [string, 'null']
           format: uuid
-          description: 'The assignee that the client last saw. A different one is 409 `already_assigned`.'
+          description: 'The assignee that the client last saw. If a different member holds the fax, the result is 409 `already_assigned`, unless that member is `assigneeId`. A fax that nobody holds can always be assigned.'
     ReplyEvent:
       type: object
       required:
@@ -1453,7 +1454,7 @@ components:
         at:
           type: string
           format: date-time
-          description: 'Defaults to now, and is never later than now.'
+          description: "Defaults to now, which also replaces a time in the future or before the fax's arrival."
     NoteCreation:
       type: object
       required: [text]
@@ -1735,7 +1736,7 @@ components:
           type: array
           maxItems: 10
           items: { type: string, format: binary }
-          description: 'PDFs or images, 20 MB in total.'
+          description: 'PDF, TIFF, JPEG, PNG, GIF or WebP files, 20 MB in total.'
         replyToFaxId: { type: string, format: uuid }
         seenVersion:
           type: integer
@@ -1825,7 +1826,7 @@ components:
           type: string
           minLength: 1
           maxLength: 64
-          description: "Replaces the fax's sender number. Required for an unknown sender."
+          description: "Replaces the fax's sender number. Required for an unknown sender. Faxes from one sender cannot have different values."
           x-oapi-codegen-extra-tags: { validate: 'omitnil,notblank,max=64' }
         name:
           type: string
@@ -1875,7 +1876,7 @@ components:
         outboundFaxes:
           type: array
           items: { $ref: '#/components/schemas/Fax' }
-          description: One for each unique recipient.
+          description: One for each unique sender, without those that were deleted since.
     BulletinKind:
       type: string
       enum: [update, promo, support, guide]
@@ -1936,7 +1937,7 @@ components:
         occurredAt:
           type: string
           format: date-time
-          description: An event older than the last applied one is ignored.
+          description: An event that is no newer than the last applied one is ignored.
     MemberList:
       type: object
       required: [members]

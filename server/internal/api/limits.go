@@ -2,6 +2,7 @@ package api
 
 import (
 	"errors"
+	"fmt"
 	"net/http"
 	"time"
 
@@ -10,14 +11,17 @@ import (
 
 const (
 	maxJSONBytes = 256 << 10
-	// maxUploadBytes is 20 MB of attachments plus the form's other parts.
-	maxUploadBytes = 21 << 20
+
+	maxAttachmentMegabytes = 20
+	// maxUploadBytes adds 1 MB for the form's other parts.
+	maxUploadBytes = (maxAttachmentMegabytes + 1) << 20
 )
 
 var (
 	errRequestTooLarge = apperror.New(apperror.CodeTooLarge, "This request is too large.")
 	errUploadTooLarge  = &apperror.Error{
-		Code: apperror.CodeTooLarge, Field: "attachments", Message: "Attachments can be up to 20 MB in total. Remove one and try again.",
+		Code: apperror.CodeTooLarge, Field: "attachments",
+		Message: fmt.Sprintf("Attachments can be up to %d MB in total. Remove one and try again.", maxAttachmentMegabytes),
 	}
 )
 

@@ -9,6 +9,7 @@ import (
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/auth"
+	"faxroom/server/internal/propertytest"
 )
 
 func TestParseEmailNormalizesTypedAndPastedForms(t *testing.T) {
@@ -38,7 +39,7 @@ func TestParseEmailRefusesAnythingButOneAddress(t *testing.T) {
 }
 
 func TestParseEmailIsIdempotent(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, 100, func(t *rapid.T) {
 		input := rapid.StringMatching(` ?[a-zA-ZéÉ+'." <]{1,6}@[a-zA-Z]{1,4}\.[a-zA-Z]{2}[> ]?`).Draw(t, "input")
 		expected, err := auth.ParseEmail(input)
 		if err != nil {

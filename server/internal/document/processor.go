@@ -115,7 +115,7 @@ func (p *Processor) Inspect(ctx context.Context, data []byte) (Info, error) {
 }
 
 // RenderPage returns a page of a TIFF or PDF, numbered from 1, in black and white with square
-// pixels. A pageNumber that the document lacks is apperror.CodeNotFound.
+// pixels. A pageNumber that the document lacks is apperror.CodeNotFound, unless the file is cut short.
 func (p *Processor) RenderPage(ctx context.Context, data []byte, pageNumber int) (Page, error) {
 	page, err := p.decodeFaxPage(ctx, data, pageNumber)
 	if err != nil {
@@ -140,6 +140,9 @@ func (p *Processor) decodeFaxPage(ctx context.Context, data []byte, pageNumber i
 		return decodedPage{}, explainError(err, faxSubject, "")
 	}
 	defer fax.close()
+	if pageNumber > fax.countPages() && fax.isTruncated() {
+		return decodedPage{}, apperror.New(apperror.CodeUnreadableDocument, describeFaxPage(pageNumber)+" didn't arrive. Ask the sender to fax it again.")
+	}
 	if pageNumber < 1 || pageNumber > fax.countPages() {
 		return decodedPage{}, apperror.New(apperror.CodeNotFound, describeMissingPage(pageNumber))
 	}

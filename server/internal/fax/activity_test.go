@@ -16,7 +16,7 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
-func insertEvents(team apitest.Team, count int) {
+func (team testTeam) insertEvents(count int) {
 	team.Server.ExecSQL(`
 		INSERT INTO audit_events (id, workspace_id, kind, at, actor_name, remote_number, pages, detail)
 		SELECT gen_random_uuid(), $1, 'received', now() - interval '1 day', '', '', 1, '' FROM generate_series(1, $2)`, team.WorkspaceID, count)
@@ -32,7 +32,7 @@ func parseExport(t *testing.T, response apitest.Response) [][]string {
 }
 
 func TestActivityFilters(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	patchFax(team.Owner, fax, jsonObject{"status": "Viewed"})
 	notedAt := url.QueryEscape(createNote(team.Member, fax, "Urgent").At.Format(time.RFC3339Nano))
@@ -48,8 +48,8 @@ func TestActivityFilters(t *testing.T) {
 }
 
 func TestActivityIsPaged(t *testing.T) {
-	team := startParallelTeam(t)
-	insertEvents(team, 70)
+	team := startTeam(t)
+	team.insertEvents(70)
 
 	first := apitest.Decode[openapi.AuditEventList](team.Owner.Get("/activity"))
 
@@ -58,7 +58,7 @@ func TestActivityIsPaged(t *testing.T) {
 }
 
 func TestDatabaseRefusesToChangeTheLogs(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	for _, table := range []string{"audit_events", "deleted_fax_logs"} {
 		for _, sql := range []string{"UPDATE %s SET pages = 0", "DELETE FROM %s", "TRUNCATE %s"} {
@@ -69,8 +69,8 @@ func TestDatabaseRefusesToChangeTheLogs(t *testing.T) {
 }
 
 func TestActivityExportUsesPlainWordsAndKeepsFormulasAsText(t *testing.T) {
-	team := startParallelTeam(t)
-	enableDownloads(team, "pdf")
+	team := startTeam(t)
+	team.enableDownloads("pdf")
 	team.Member.Put("/senders/"+harborNumber, jsonObject{"name": `=SUM(1,"2")`, "organisation": ""}).RequireSuccess()
 
 	records := parseExport(t, team.Owner.Get("/activity/export?group=team"))
@@ -81,17 +81,17 @@ func TestActivityExportUsesPlainWordsAndKeepsFormulasAsText(t *testing.T) {
 }
 
 func TestActivityExportSpansBatches(t *testing.T) {
-	team := startParallelTeam(t)
-	enableDownloads(team, "pdf")
-	insertEvents(team, 4500)
+	team := startTeam(t)
+	team.enableDownloads("pdf")
+	team.insertEvents(4500)
 
 	require.Len(t, parseExport(t, team.Owner.Get("/activity/export?group=status")), 1+4500)
 }
 
 func TestFailedExportIsNotACompleteResponse(t *testing.T) {
-	team := startParallelTeam(t)
-	enableDownloads(team, "pdf")
-	insertEvents(team, 4500)
+	team := startTeam(t)
+	team.enableDownloads("pdf")
+	team.insertEvents(4500)
 	// A null detail cannot be scanned, so the export fails at its last batch.
 	team.Server.ExecSQL(`ALTER TABLE audit_events ALTER detail DROP NOT NULL`)
 	team.Server.ExecSQL(`
@@ -110,8 +110,8 @@ func TestFailedExportIsNotACompleteResponse(t *testing.T) {
 }
 
 func TestDeletedLogExportIsFilteredByMember(t *testing.T) {
-	team := startParallelTeam(t)
-	enableDownloads(team, "pdf")
+	team := startTeam(t)
+	team.enableDownloads("pdf")
 	team.Owner.Delete(buildFaxURL(team.ReceiveFax(clinicNumber), "")).RequireSuccess()
 	team.Member.Delete(buildFaxURL(team.ReceiveFax(harborNumber), "")).RequireSuccess()
 

@@ -1,6 +1,7 @@
 package fax
 
 import (
+	"cmp"
 	"context"
 	"errors"
 	"slices"
@@ -74,15 +75,13 @@ func planBulkReply(actor workspace.Actor, cover coverContext, batchID uuid.UUID,
 			}
 			answeredFaxIDs = append(answeredFaxIDs, fax.ID)
 		}
-		var recipient openapi.BulkRecipient
-		if index := slices.IndexFunc(input.Recipients, func(candidate openapi.BulkRecipient) bool {
-			return slices.Contains(answeredFaxIDs, candidate.FaxID)
-		}); index >= 0 {
-			recipient = input.Recipients[index]
-		}
-		toNumber, err := selectReplyNumber(actor, trimOptional(recipient.ToNumber), senderFaxes[0])
+		recipient, err := mergeRecipients(actor, input.Recipients, answeredFaxIDs)
 		if err != nil {
 			return nil, err
+		}
+		toNumber := cmp.Or(trimOptional(recipient.ToNumber), senderFaxes[0].RemoteNumber)
+		if toNumber == "" {
+			return nil, apperror.NewInvalid("recipients", "One fax came from an unknown number. Enter a number to reply to.")
 		}
 		newest := slices.MaxFunc(senderFaxes, func(a, b openapi.Fax) int { return a.ReceivedAt.Compare(b.ReceivedAt) })
 		outbound := newOutboundFax(actor, toNumber, recipient.Name, recipient.Organisation)
@@ -96,15 +95,23 @@ func planBulkReply(actor workspace.Actor, cover coverContext, batchID uuid.UUID,
 	return outbounds, nil
 }
 
-func selectReplyNumber(actor workspace.Actor, typedNumber string, answered openapi.Fax) (string, error) {
-	switch {
-	case typedNumber != "":
-		return actor.ParseNumber("recipients", typedNumber)
-	case answered.RemoteNumber == "":
-		return "", apperror.NewInvalid("recipients", "One fax came from an unknown number. Enter a number to reply to.")
-	default:
-		return answered.RemoteNumber, nil
+// mergeRecipients combines the entries for one sender's faxes, with ToNumber in E.164.
+func mergeRecipients(actor workspace.Actor, recipients []openapi.BulkRecipient, faxIDs []uuid.UUID) (merged openapi.BulkRecipient, err error) {
+	for _, recipient := range recipients {
+		if !slices.Contains(faxIDs, recipient.FaxID) {
+			continue
+		}
+		toNumber, err := parseOptionalNumber(actor, "recipients", recipient.ToNumber)
+		if err != nil {
+			return merged, err
+		}
+		if toNumber != nil && merged.ToNumber != nil && *toNumber != *merged.ToNumber {
+			return merged, apperror.NewInvalid("recipients", "Faxes from one sender get one reply, so they need the same reply number.")
+		}
+		merged.ToNumber = cmp.Or(merged.ToNumber, toNumber)
+		merged.Name, merged.Organisation = cmp.Or(merged.Name, recipient.Name), cmp.Or(merged.Organisation, recipient.Organisation)
 	}
+	return merged, nil
 }
 
 // groupBySender keeps the order of faxes. Each fax from an unknown sender is its own group.

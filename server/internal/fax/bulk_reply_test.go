@@ -13,7 +13,7 @@ import (
 )
 
 // prepareBulkReply receives one fax from each of callerIDs and returns a request that answers them.
-func (team sendingTeam) prepareBulkReply(callerIDs ...string) openapi.BulkReplyCreation {
+func (team testTeam) prepareBulkReply(callerIDs ...string) openapi.BulkReplyCreation {
 	input := openapi.BulkReplyCreation{CoverText: "Hello {sender} of {org}"}
 	for _, callerID := range callerIDs {
 		input.FaxIDs = append(input.FaxIDs, team.ReceiveFax(callerID).ID)
@@ -21,18 +21,18 @@ func (team sendingTeam) prepareBulkReply(callerIDs ...string) openapi.BulkReplyC
 	return input
 }
 
-func (team sendingTeam) createBulkReply(input openapi.BulkReplyCreation) openapi.BulkBatch {
+func (team testTeam) createBulkReply(input openapi.BulkReplyCreation) openapi.BulkBatch {
 	return apitest.Decode[openapi.BulkBatch](team.Owner.Post("/bulk-replies", input))
 }
 
-func (team sendingTeam) waitForBatchState(batchID uuid.UUID, expected openapi.BulkBatchState) {
+func (team testTeam) waitForBatchState(batchID uuid.UUID, expected openapi.BulkBatchState) {
 	apitest.WaitUntil(team.t, "the batch is "+string(expected), func() bool {
 		return apitest.Decode[openapi.BulkBatch](team.Owner.Get("/bulk-replies/"+batchID.String())).State == expected
 	})
 }
 
 func TestBulkReplyMergesDuplicateSenders(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, otherRecipientNumber, "4155550142")
 
 	batch := team.createBulkReply(input)
@@ -46,7 +46,7 @@ func TestBulkReplyMergesDuplicateSenders(t *testing.T) {
 }
 
 func TestEachBulkRecipientGetsOnlyTheirOwnValues(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, otherRecipientNumber)
 	input.Recipients = []openapi.BulkRecipient{{FaxID: input.FaxIDs[0], Name: new("Imani"), Organisation: new("Harbor")}}
 
@@ -57,7 +57,7 @@ func TestEachBulkRecipientGetsOnlyTheirOwnValues(t *testing.T) {
 }
 
 func TestUnknownSendersAreNotMerged(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply("anonymous", "anonymous")
 	input.Recipients = []openapi.BulkRecipient{
 		{FaxID: input.FaxIDs[0], ToNumber: new(recipientNumber)}, {FaxID: input.FaxIDs[1], ToNumber: new(otherRecipientNumber)},
@@ -67,7 +67,7 @@ func TestUnknownSendersAreNotMerged(t *testing.T) {
 }
 
 func TestUnknownSenderWithoutANumberQueuesNothing(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, "anonymous")
 
 	team.Owner.Post("/bulk-replies", input).RequireError(http.StatusUnprocessableEntity)
@@ -76,7 +76,7 @@ func TestUnknownSenderWithoutANumberQueuesNothing(t *testing.T) {
 }
 
 func TestBulkReplyRefusesSpam(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, otherRecipientNumber)
 	team.Owner.Patch("/faxes/"+input.FaxIDs[1].String(), openapi.FaxUpdate{Category: new(openapi.FaxCategorySpam)}).RequireSuccess()
 
@@ -86,7 +86,7 @@ func TestBulkReplyRefusesSpam(t *testing.T) {
 }
 
 func TestBulkReplyNeedsTwoFaxes(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
 	actual := team.Owner.Post("/bulk-replies", team.prepareBulkReply(recipientNumber)).RequireError(http.StatusUnprocessableEntity)
 
@@ -94,7 +94,7 @@ func TestBulkReplyNeedsTwoFaxes(t *testing.T) {
 }
 
 func TestRepeatedBulkReplyReturnsTheFirstBatch(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, otherRecipientNumber)
 	team.Owner = team.Owner.WithKey(uuid.New())
 	expected := team.createBulkReply(input)
@@ -106,7 +106,7 @@ func TestRepeatedBulkReplyReturnsTheFirstBatch(t *testing.T) {
 }
 
 func TestBatchIsPartialUntilItsFailedItemsAreRetried(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	input := team.prepareBulkReply(recipientNumber, otherRecipientNumber)
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultBusy})
 	batch := team.createBulkReply(input)
@@ -114,8 +114,28 @@ func TestBatchIsPartialUntilItsFailedItemsAreRetried(t *testing.T) {
 	team.SetFaults(simulator.Faults{})
 
 	for _, failed := range batch.OutboundFaxes {
-		team.retry(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
+		team.retrySend(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
 	}
 
 	team.waitForBatchState(batch.ID, openapi.BulkBatchStateDone)
+}
+
+func TestReplyNumberOnAnyFaxOfASenderIsUsed(t *testing.T) {
+	team := startTeam(t)
+	input := team.prepareBulkReply(recipientNumber, recipientNumber)
+	input.Recipients = []openapi.BulkRecipient{{FaxID: input.FaxIDs[0]}, {FaxID: input.FaxIDs[1], ToNumber: new(otherRecipientNumber)}}
+
+	require.Equal(t, otherRecipientNumber, team.createBulkReply(input).OutboundFaxes[0].RemoteNumber)
+}
+
+func TestTwoReplyNumbersForOneSenderAreRefused(t *testing.T) {
+	team := startTeam(t)
+	input := team.prepareBulkReply(recipientNumber, recipientNumber)
+	input.Recipients = []openapi.BulkRecipient{
+		{FaxID: input.FaxIDs[0], ToNumber: new(clinicNumber)}, {FaxID: input.FaxIDs[1], ToNumber: new(otherRecipientNumber)},
+	}
+
+	actual := team.Owner.Post("/bulk-replies", input).RequireError(http.StatusUnprocessableEntity)
+
+	require.Equal(t, new("recipients"), actual.Field)
 }

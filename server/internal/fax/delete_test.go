@@ -14,16 +14,16 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
-func waitUntilDeletedAtProvider(t *testing.T, team apitest.Team, fax openapi.Fax) {
-	apitest.WaitUntil(t, "the provider has deleted the fax", func() bool {
+func (team testTeam) waitUntilDeletedAtProvider(fax openapi.Fax) {
+	apitest.WaitUntil(team.t, "the provider has deleted the fax", func() bool {
 		state, err := team.Server.Provider.GetFaxState(fax.ProviderFaxID)
-		require.NoError(t, err)
+		require.NoError(team.t, err)
 		return state.IsDeleted
 	})
 }
 
 func TestDeletionIsLoggedOnceAndSynced(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	cursor := getFaxList(team.Owner, "").SyncCursor
 
@@ -36,20 +36,20 @@ func TestDeletionIsLoggedOnceAndSynced(t *testing.T) {
 	require.Equal(t, []any{harborNumber, 1, "Dana Ortiz"}, []any{entries[0].RemoteNumber, entries[0].Pages, entries[0].DeletedByName})
 	require.Equal(t, collectFaxIDs(fax), getFaxList(team.Owner, "since="+cursor).DeletedFaxIDs)
 	require.Equal(t, []string{"deleted", "received"}, listEventKinds(team.Owner, "/activity"))
-	waitUntilDeletedAtProvider(t, team, fax)
+	team.waitUntilDeletedAtProvider(fax)
 }
 
 func TestDeletionRemovesAllContent(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
-	waitUntilDocumentsAreStored(t, team, fax)
+	team.waitUntilDocumentsAreStored(fax)
 	createNote(team.Owner, fax, "Call Thackeray")
 	team.Owner.Get(buildFaxURL(fax, "/pages/1")).RequireSuccess()
 
 	team.Owner.Delete(buildFaxURL(fax, "")).RequireSuccess()
 
 	for _, table := range []string{"faxes", "fax_documents", "notes", "page_texts", "search_entries"} {
-		require.Zero(t, queryCount(t, team, `SELECT count(*) FROM `+table), table)
+		require.Zero(t, team.Server.CountRows(table), table)
 	}
 	require.NoDirExists(t, getPageCachePath(fax))
 }
@@ -59,7 +59,7 @@ func getPageCachePath(fax openapi.Fax) string {
 }
 
 func TestCleanUpRemovesThePagesOfAFaxDeletedOnAnotherInstance(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	team.Owner.Delete(buildFaxURL(fax, "")).RequireSuccess()
 	cache := team.Server.App.Faxes.PageCache
@@ -73,25 +73,25 @@ func TestCleanUpRemovesThePagesOfAFaxDeletedOnAnotherInstance(t *testing.T) {
 }
 
 func TestProviderDeletionOutlastsAnOutage(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	team.SetFaults(simulator.Faults{Outage: true})
 	team.Owner.Delete(buildFaxURL(fax, "")).RequireSuccess()
 	apitest.WaitUntil(t, "the deletion has failed once", func() bool {
-		return queryCount(t, team, `SELECT count(*) FROM river_job WHERE kind = 'delete_provider_fax' AND metadata ? 'snoozes'`) == 1
+		return team.Server.CountRows(`river_job WHERE kind = 'delete_provider_fax' AND metadata ? 'snoozes'`) == 1
 	})
 
 	team.SetFaults(simulator.Faults{})
 
-	waitUntilDeletedAtProvider(t, team, fax)
+	team.waitUntilDeletedAtProvider(fax)
 }
 
 func TestDeletedFaxIsNotImportedAgain(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	require.NoError(t, team.Server.Provider.SetBehavior(simulator.Behavior{simulator.DeleteKeepsRecord}))
 	team.Owner.Delete(buildFaxURL(team.ReceiveFax(harborNumber), "")).RequireSuccess()
 
-	waitUntilPolled(t, team)
+	team.waitUntilPolled()
 
 	require.Empty(t, getFaxList(team.Owner, "").Faxes)
 }

@@ -95,13 +95,14 @@ func (s *Service) fetchMissingDocument(ctx context.Context, fax openapi.Fax, for
 	if err != nil {
 		return err
 	}
-	pageCount, err := s.countReadablePages(ctx, content, counts[document.FormatTIFF])
+	info, err := s.inspectReadablePages(ctx, content, counts[document.FormatTIFF])
 	if err != nil {
 		return err
 	}
 	// The page count commits first: after a crash between the two steps, the retry repeats both.
-	if pageCount > counts.getMax() {
-		if err := s.correctPageCount(ctx, fax, pageCount); err != nil {
+	// A file that is cut short does not lower it, so that its missing pages show as missing.
+	if info.PageCount > counts.getMax() && (!info.IsIncomplete || info.PageCount > fax.Pages) {
+		if err := s.correctPageCount(ctx, fax, info.PageCount); err != nil {
 			return err
 		}
 	}
@@ -112,21 +113,21 @@ func (s *Service) fetchMissingDocument(ctx context.Context, fax openapi.Fax, for
 		if err := s.storeDocument(ctx, tx, fax.ID, format, content); err != nil {
 			return err
 		}
-		_, err := tx.Exec(ctx, `UPDATE fax_documents SET page_count = $3 WHERE fax_id = $1 AND format = $2`, fax.ID, format, pageCount)
+		_, err := tx.Exec(ctx, `UPDATE fax_documents SET page_count = $3 WHERE fax_id = $1 AND format = $2`, fax.ID, format, info.PageCount)
 		return err
 	})
 	if err == nil {
-		counts[format] = pageCount
+		counts[format] = info.PageCount
 	}
 	return err
 }
 
-// countReadablePages returns 0 for a document that cannot be opened or has no page that renders.
+// inspectReadablePages counts 0 pages for a document that cannot be opened or has no page that renders.
 // tiffPageCount is that of the same fax's stored TIFF, or 0.
-func (s *Service) countReadablePages(ctx context.Context, content []byte, tiffPageCount int) (int, error) {
+func (s *Service) inspectReadablePages(ctx context.Context, content []byte, tiffPageCount int) (document.Info, error) {
 	// A PDF that agrees with its TIFF is not opened, which saves a 40 MB renderer for each fax.
 	if tiffPageCount > 0 && document.CountVisiblePDFPages(content) == tiffPageCount {
-		return tiffPageCount, nil
+		return document.Info{Format: document.FormatPDF, PageCount: tiffPageCount}, nil
 	}
 	info, err := s.Documents.Inspect(ctx, content)
 	if err == nil && info.Format == document.FormatTIFF {
@@ -138,9 +139,9 @@ func (s *Service) countReadablePages(ctx context.Context, content []byte, tiffPa
 		}
 	}
 	if isContentError(err) {
-		return 0, nil
+		return document.Info{}, nil
 	}
-	return info.PageCount, err
+	return info, err
 }
 
 func (s *Service) correctPageCount(ctx context.Context, fax openapi.Fax, pageCount int) error {

@@ -29,7 +29,7 @@ var selectExclusions = `
 // organisation of its named sender, or contactOrganisation, which may be nil.
 func refuseProtectedSender(ctx context.Context, change workspace.Change, number string, contactOrganisation *string) error {
 	if contactOrganisation != nil {
-		contactOrganisation = new(collapseSpaces(*contactOrganisation))
+		contactOrganisation = new(workspace.NormalizeName(*contactOrganisation))
 	}
 	isProtected, err := database.QueryValue[bool](ctx, change, `
 		SELECT EXISTS (SELECT FROM protected_numbers WHERE workspace_id = $1 AND number = $2)
@@ -83,7 +83,7 @@ func buildExclusion(actor workspace.Actor, input openapi.ExclusionCreation) (ent
 		entry.Number, err = parseOptionalNumber(actor, "number", input.Number)
 		return entry, err
 	}
-	entry.Organisation = new(collapseSpaces(*input.Organisation))
+	entry.Organisation = new(workspace.NormalizeName(*input.Organisation))
 	for _, contactNumber := range input.OrganisationNumbers {
 		// An address book also holds extensions and short codes, which no fax comes from.
 		if number, err := actor.ParseNumber("organisationNumbers", contactNumber); err == nil {

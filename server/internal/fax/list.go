@@ -46,6 +46,9 @@ func (s *Service) List(ctx context.Context, actor workspace.Actor, params openap
 	if params.Since != nil {
 		return s.syncFaxes(ctx, actor, *params.Since, params.TimeoutSeconds)
 	}
+	if params.Filter != nil && *params.Filter == "" {
+		params.Filter = nil
+	}
 	position, err := keyset.ParseCursor(params.Cursor)
 	if err != nil {
 		return openapi.FaxList{}, err

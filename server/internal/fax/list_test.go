@@ -13,7 +13,7 @@ import (
 )
 
 func TestFiltersAndCounts(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	unread := team.ReceiveFax(harborNumber)
 	viewed := patchFax(team.Owner, team.ReceiveFax(harborNumber), jsonObject{"status": "Viewed"})
 	archived := patchFax(team.Owner, team.ReceiveFax(clinicNumber), jsonObject{"archived": true})
@@ -23,7 +23,8 @@ func TestFiltersAndCounts(t *testing.T) {
 	}
 
 	for query, expected := range map[string][]openapi.Fax{
-		"": {viewed, unread}, "filter=new": {unread}, "filter=awaiting_reply": {viewed, unread}, "filter=mine": {viewed},
+		"": {viewed, unread}, "filter=&query=&cursor=": {viewed, unread},
+		"filter=new": {unread}, "filter=awaiting_reply": {viewed, unread}, "filter=mine": {viewed},
 		"filter=archived": {archived}, "filter=spam": {spam}, "filter=hidden": {spam}, "filter=sent": {},
 		"remoteNumber=" + url.QueryEscape(clinicNumber): {spam, archived},
 	} {
@@ -34,15 +35,15 @@ func TestFiltersAndCounts(t *testing.T) {
 }
 
 func TestCountsStopAtOneHundred(t *testing.T) {
-	team := startParallelTeam(t)
-	insertFaxes(team, 130)
+	team := startTeam(t)
+	team.insertFaxes(130)
 
 	require.Equal(t, 100, apitest.Decode[openapi.FaxCounts](team.Owner.Get("/fax-counts")).New)
 }
 
 func TestPagesCoverFaxesWithEqualTimesOnce(t *testing.T) {
-	team := startParallelTeam(t)
-	insertFaxes(team, 100)
+	team := startTeam(t)
+	team.insertFaxes(100)
 
 	first := getFaxList(team.Owner, "")
 	second := getFaxList(team.Owner, "cursor="+url.QueryEscape(*first.NextCursor))
@@ -56,16 +57,16 @@ func TestPagesCoverFaxesWithEqualTimesOnce(t *testing.T) {
 }
 
 func TestListRefusesAnInvalidCursorOrFilter(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	require.Equal(t, "cursor", *team.Owner.Get("/faxes?cursor=nonsense").RequireError(http.StatusUnprocessableEntity).Field)
 	require.Equal(t, "filter", *team.Owner.Get("/faxes?filter=nonsense").RequireError(http.StatusUnprocessableEntity).Field)
 }
 
 func TestAnotherWorkspaceCannotReachAFax(t *testing.T) {
-	team := startParallelTeam(t)
-	other := team.Server.CreateTeam()
-	enableDownloads(other, "pdf")
+	team := startTeam(t)
+	other := team.createOtherTeam()
+	other.enableDownloads("pdf")
 	fax := team.ReceiveFax(harborNumber)
 	team.Owner.Get(buildFaxURL(fax, "/pages/1")).RequireSuccess()
 	body := jsonObject{"archived": true, "degrees": 90, "text": "Note", "assigneeId": other.Owner.MemberID}

@@ -17,18 +17,18 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
-func (team sendingTeam) renderPage(pdf []byte, pageNumber int) []byte {
+func (team testTeam) renderPage(pdf []byte, pageNumber int) []byte {
 	page, err := documenttest.GetProcessor().RenderPage(team.t.Context(), pdf, pageNumber)
 	require.NoError(team.t, err)
 	return page.PNG
 }
 
 func TestEachSampleAttachmentReachesTheProviderOrIsRefusedByName(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	for index, sample := range documenttest.ListSamples(t, "outbound") {
 		attachment := team.readAttachment(sample.File)
 
-		response := team.post(apitest.Fields{"toNumber": fmt.Sprintf("+141555501%02d", index+10)}, attachment)
+		response := team.postFax(apitest.Fields{"toNumber": fmt.Sprintf("+141555501%02d", index+10)}, attachment)
 
 		if sample.RejectCause != "" {
 			require.Contains(t, response.RequireError(http.StatusUnprocessableEntity).Message, attachment.Name)
@@ -43,7 +43,7 @@ func TestEachSampleAttachmentReachesTheProviderOrIsRefusedByName(t *testing.T) {
 }
 
 func TestInvalidFormsAreRefusedByField(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	pdf := team.readAttachment("outbound/text.pdf")
 	for name, testCase := range map[string]struct {
 		fields        apitest.Fields
@@ -57,22 +57,22 @@ func TestInvalidFormsAreRefusedByField(t *testing.T) {
 		"unprintable cover":  {apitest.Fields{"toNumber": recipientNumber, "coverText": "漢"}, nil, "coverText"},
 		"unknown field":      {apitest.Fields{"toNumber": recipientNumber, "coverText": "Hello", "file": "x"}, nil, "file"},
 	} {
-		actual := team.post(testCase.fields, testCase.attachments...).RequireError(http.StatusUnprocessableEntity)
+		actual := team.postFax(testCase.fields, testCase.attachments...).RequireError(http.StatusUnprocessableEntity)
 
 		require.Equal(t, &testCase.expectedField, actual.Field, name)
 	}
 }
 
 func TestAttachmentsOverTwentyMegabytesAreRefused(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
-	actual := team.post(apitest.Fields{"toNumber": recipientNumber}, document.Attachment{Name: "scan.pdf", Data: make([]byte, 20<<20+1)})
+	actual := team.postFax(apitest.Fields{"toNumber": recipientNumber}, document.Attachment{Name: "scan.pdf", Data: make([]byte, 20<<20+1)})
 
 	require.Contains(t, actual.RequireError(http.StatusRequestEntityTooLarge).Message, "20 MB")
 }
 
 func TestTruncatedUploadSendsNothing(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	form := apitest.BuildForm(coverFields, team.readAttachment("outbound/text.pdf"))
 	form.Content = form.Content[:bytes.Index(form.Content, []byte("%PDF"))+100]
 
@@ -80,17 +80,17 @@ func TestTruncatedUploadSendsNothing(t *testing.T) {
 }
 
 func TestPercentEncodedFileNameIsDecoded(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	attachment := team.readAttachment("outbound/text.pdf")
 	attachment.Name = "Signed%20form%20%C3%A9.pdf"
 
-	actual := team.send(apitest.Fields{"toNumber": recipientNumber}, attachment)
+	actual := team.sendFax(apitest.Fields{"toNumber": recipientNumber}, attachment)
 
 	require.Equal(t, []string{"Signed form é.pdf"}, actual.Outbound.AttachmentNames)
 }
 
 func TestPreviewShowsTheTransmittedPages(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	form := apitest.BuildForm(coverFields, team.readAttachment("outbound/text.pdf"))
 	preview := apitest.Decode[openapi.OutboundPreview](team.Owner.Post("/outbound-previews", form))
 
@@ -104,7 +104,7 @@ func TestPreviewShowsTheTransmittedPages(t *testing.T) {
 }
 
 func TestConfirmationHasTheDigestOfTheTransmittedDocument(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	sent := team.sendCover()
 	expectedDigest := sha256.Sum256(team.waitForTransmittedPDF(sent.ID))
 
@@ -118,14 +118,14 @@ func TestConfirmationHasTheDigestOfTheTransmittedDocument(t *testing.T) {
 }
 
 func TestFailedFaxHasNoConfirmation(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendToBusyLine(coverFields)
 
 	team.Owner.Get("/outbound-faxes/" + failed.ID.String() + "/confirmation").RequireError(http.StatusConflict)
 }
 
 func TestConfirmationExportsOnlyWhileDownloadsAreOn(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	downloadPath := "/outbound-faxes/" + team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted).ID.String() + "/confirmation/download"
 	team.Owner.Get(downloadPath).RequireError(http.StatusForbidden)
 

@@ -9,6 +9,7 @@ import (
 	"pgregory.net/rapid"
 
 	"faxroom/server/internal/openapi"
+	"faxroom/server/internal/propertytest"
 )
 
 var (
@@ -23,7 +24,7 @@ func TestPlaceholdersUseTheWorkspaceTimeZoneAndFallBackToTheNumber(t *testing.T)
 }
 
 func TestPlaceholdersAreFilledOnceAndOtherTextStaysLiteral(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, 100, func(t *rapid.T) {
 		name := rapid.SampledFrom([]string{"Imani", "{org}", "{sender}", "$1"}).Draw(t, "name")
 		parts := rapid.SliceOf(rapid.SampledFrom([]string{"{sender}", "{unknown}", "{Sender}", "{", "}", "é "})).Draw(t, "parts")
 		var expected strings.Builder

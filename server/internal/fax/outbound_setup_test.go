@@ -12,6 +12,7 @@ import (
 
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
+	"faxroom/server/internal/config"
 	"faxroom/server/internal/database"
 	"faxroom/server/internal/document"
 	"faxroom/server/internal/document/documenttest"
@@ -23,26 +24,15 @@ const (
 	otherRecipientNumber = "+14155550163"
 )
 
-// sendingTeam is a Team with helpers for outbound faxes.
-type sendingTeam struct {
-	apitest.Team
-	t testing.TB
-}
-
-func startSendingTeam(t *testing.T) sendingTeam {
-	t.Parallel()
-	return sendingTeam{apitest.Start(t).CreateTeam(), t}
-}
-
-// startSlowSendingTeam keeps each fax in progress at the provider until finishTransmissions is called.
-func startSlowSendingTeam(t *testing.T) (team sendingTeam, finishTransmissions func()) {
-	t.Parallel()
+// startSlowTeam keeps each fax in progress at the provider until finishTransmissions is called.
+// configure may be nil.
+func startSlowTeam(t *testing.T, configure func(*config.Config)) (team testTeam, finishTransmissions func()) {
 	var clockOffset atomic.Int64
-	server := apitest.StartWithOptions(t, apitest.Options{Provider: simulator.Options{
+	team = startTeamWithOptions(t, apitest.Options{Configure: configure, Provider: simulator.Options{
 		InProgressDuration: time.Hour,
 		Now:                func() time.Time { return time.Now().Add(time.Duration(clockOffset.Load())) },
 	}})
-	return sendingTeam{server.CreateTeam(), t}, func() { clockOffset.Add(int64(time.Hour)) }
+	return team, func() { clockOffset.Add(int64(time.Hour)) }
 }
 
 func buildCoverForm() apitest.RawBody {
@@ -53,43 +43,43 @@ func buildReplyFields(answered openapi.Fax) apitest.Fields {
 	return apitest.Fields{"toNumber": answered.RemoteNumber, "coverText": "Received, thank you.", "replyToFaxId": answered.ID.String()}
 }
 
-func (team sendingTeam) readAttachment(name string) document.Attachment {
+func (team testTeam) readAttachment(name string) document.Attachment {
 	return document.Attachment{Name: path.Base(name), Data: documenttest.ReadFile(team.t, name)}
 }
 
-func (team sendingTeam) encodeJSON(value any) string {
+func (team testTeam) encodeJSON(value any) string {
 	encoded, err := json.Marshal(value)
 	require.NoError(team.t, err)
 	return string(encoded)
 }
 
-func (team sendingTeam) post(fields apitest.Fields, attachments ...document.Attachment) apitest.Response {
+func (team testTeam) postFax(fields apitest.Fields, attachments ...document.Attachment) apitest.Response {
 	return team.Owner.Post("/outbound-faxes", apitest.BuildForm(fields, attachments...))
 }
 
-func (team sendingTeam) send(fields apitest.Fields, attachments ...document.Attachment) openapi.Fax {
+func (team testTeam) sendFax(fields apitest.Fields, attachments ...document.Attachment) openapi.Fax {
 	team.t.Helper()
-	return apitest.Decode[openapi.Fax](team.post(fields, attachments...))
+	return apitest.Decode[openapi.Fax](team.postFax(fields, attachments...))
 }
 
-func (team sendingTeam) sendCover() openapi.Fax {
+func (team testTeam) sendCover() openapi.Fax {
 	team.t.Helper()
 	return apitest.Decode[openapi.Fax](team.Owner.Post("/outbound-faxes", buildCoverForm()))
 }
 
 // sendToBusyLine returns the failed fax, and frees the line again.
-func (team sendingTeam) sendToBusyLine(fields apitest.Fields, attachments ...document.Attachment) openapi.Fax {
+func (team testTeam) sendToBusyLine(fields apitest.Fields, attachments ...document.Attachment) openapi.Fax {
 	team.t.Helper()
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultBusy})
 	defer team.SetFaults(simulator.Faults{})
-	return team.waitForStatus(team.send(fields, attachments...).ID, openapi.FaxStatusFailed)
+	return team.waitForStatus(team.sendFax(fields, attachments...).ID, openapi.FaxStatusFailed)
 }
 
-func (team sendingTeam) retry(faxID uuid.UUID, input openapi.OutboundRetry) apitest.Response {
+func (team testTeam) retrySend(faxID uuid.UUID, input openapi.OutboundRetry) apitest.Response {
 	return team.Owner.Post("/outbound-faxes/"+faxID.String()+"/retry", input)
 }
 
-func (team sendingTeam) waitForStatus(faxID uuid.UUID, expected openapi.FaxStatus) openapi.Fax {
+func (team testTeam) waitForStatus(faxID uuid.UUID, expected openapi.FaxStatus) openapi.Fax {
 	team.t.Helper()
 	var fax openapi.Fax
 	apitest.WaitUntil(team.t, "the fax is "+string(expected), func() bool {
@@ -100,7 +90,7 @@ func (team sendingTeam) waitForStatus(faxID uuid.UUID, expected openapi.FaxStatu
 }
 
 // waitForTransmittedPDF returns what the provider received for a fax.
-func (team sendingTeam) waitForTransmittedPDF(faxID uuid.UUID) []byte {
+func (team testTeam) waitForTransmittedPDF(faxID uuid.UUID) []byte {
 	team.t.Helper()
 	providerFaxID := team.waitForStatus(faxID, openapi.FaxStatusCompleted).ProviderFaxID
 	for _, transmission := range team.ListTransmissions() {
@@ -113,7 +103,7 @@ func (team sendingTeam) waitForTransmittedPDF(faxID uuid.UUID) []byte {
 }
 
 // waitForSendSteps waits until the job of each unfinished send has run stepCount more times.
-func (team sendingTeam) waitForSendSteps(stepCount int) {
+func (team testTeam) waitForSendSteps(stepCount int) {
 	team.t.Helper()
 	countSteps := func() int {
 		count, err := database.QueryValue[int](team.t.Context(), team.Server.App.Pool, `
@@ -125,12 +115,12 @@ func (team sendingTeam) waitForSendSteps(stepCount int) {
 	apitest.WaitUntil(team.t, "the send job has run", func() bool { return countSteps() >= expected })
 }
 
-func (team sendingTeam) listTimeline(faxID uuid.UUID) []openapi.AuditEvent {
+func (team testTeam) listTimeline(faxID uuid.UUID) []openapi.AuditEvent {
 	team.t.Helper()
 	return apitest.Decode[openapi.AuditEventList](team.Owner.Get("/faxes/" + faxID.String() + "/timeline")).Events
 }
 
-func (team sendingTeam) listReplies(faxID uuid.UUID) []openapi.ReplyEvent {
+func (team testTeam) listReplies(faxID uuid.UUID) []openapi.ReplyEvent {
 	team.t.Helper()
 	return apitest.Decode[openapi.ReplyEventList](team.Owner.Get("/faxes/" + faxID.String() + "/replies")).ReplyEvents
 }

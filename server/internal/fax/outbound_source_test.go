@@ -17,12 +17,12 @@ var signature = openapi.Mark{
 	Kind: openapi.MarkKindSignature, X: 0.55, Y: 0.7, Width: 0.3, Height: 0.1, Strokes: [][]float64{{0, 0, 1, 1}, {0, 1, 1, 0}},
 }
 
-func (team sendingTeam) buildSourceFields(source openapi.Fax, pages ...openapi.SourcePage) apitest.Fields {
+func (team testTeam) buildSourceFields(source openapi.Fax, pages ...openapi.SourcePage) apitest.Fields {
 	return apitest.Fields{"toNumber": otherRecipientNumber, "sourceFaxId": source.ID.String(), "sourcePages": team.encodeJSON(pages)}
 }
 
-func (team sendingTeam) transmitSourcePage(source openapi.Fax, page openapi.SourcePage) *image.Gray {
-	transmitted := team.waitForTransmittedPDF(team.send(team.buildSourceFields(source, page)).ID)
+func (team testTeam) transmitSourcePage(source openapi.Fax, page openapi.SourcePage) *image.Gray {
+	transmitted := team.waitForTransmittedPDF(team.sendFax(team.buildSourceFields(source, page)).ID)
 	return documenttest.DecodePage(team.t, team.renderPage(transmitted, 1))
 }
 
@@ -37,7 +37,7 @@ func TestTransmittedMarkIsWithinOnePercentOfItsPosition(t *testing.T) {
 		"rotated":  {"inbound/g4_standard.tif", 90},
 	} {
 		t.Run(name, func(t *testing.T) {
-			team := startSendingTeam(t)
+			team := startTeam(t)
 			source := team.Receive(simulator.InboundFax{Document: documenttest.ReadFile(t, testCase.file), CallerID: recipientNumber})
 
 			signed := team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Rotation: testCase.rotation, Marks: []openapi.Mark{signature}})
@@ -49,20 +49,20 @@ func TestTransmittedMarkIsWithinOnePercentOfItsPosition(t *testing.T) {
 }
 
 func TestSigningLeavesTheOriginalUnchanged(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	source := team.ReceiveFax(recipientNumber)
 
 	team.transmitSourcePage(source, openapi.SourcePage{PageNumber: 1, Marks: []openapi.Mark{signature}})
 
 	expected := team.renderPage(documenttest.ReadFile(t, "inbound/g4_fine.tif"), 1)
-	require.Equal(t, expected, team.Owner.Get("/faxes/"+source.ID.String()+"/pages/1").RequireSuccess().Body)
+	require.Equal(t, expected, team.Owner.Get(buildFaxURL(source, "/pages/1")).RequireSuccess().Body)
 }
 
 func TestForwardIsAuditedAndIsNotAReply(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	source := team.ReceiveFax(recipientNumber)
 
-	team.send(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
+	team.sendFax(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
 
 	actual := team.listTimeline(source.ID)[0]
 	require.Equal(t, openapi.AuditEventKindForwarded, actual.Kind)
@@ -71,19 +71,19 @@ func TestForwardIsAuditedAndIsNotAReply(t *testing.T) {
 }
 
 func TestUnknownSourcePageIsRefused(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
-	actual := team.post(team.buildSourceFields(team.ReceiveFax(recipientNumber), openapi.SourcePage{PageNumber: 2}))
+	actual := team.postFax(team.buildSourceFields(team.ReceiveFax(recipientNumber), openapi.SourcePage{PageNumber: 2}))
 
 	require.Contains(t, actual.RequireError(http.StatusUnprocessableEntity).Message, "no page 2")
 }
 
 func TestDeletedSourceFaxIsRefused(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	source := team.ReceiveFax(recipientNumber)
-	team.Member.Delete("/faxes/" + source.ID.String()).RequireSuccess()
+	team.Member.Delete(buildFaxURL(source, "")).RequireSuccess()
 
-	actual := team.post(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
+	actual := team.postFax(team.buildSourceFields(source, openapi.SourcePage{PageNumber: 1}))
 
 	require.Contains(t, actual.RequireError(http.StatusNotFound).Message, "deleted")
 }

@@ -15,7 +15,7 @@ import (
 var coverFields = apitest.Fields{"toNumber": recipientNumber, "coverText": "Hello {sender}"}
 
 func TestStatusAndCategoryMirrorTheProvider(t *testing.T) {
-	team, finishTransmissions := startSlowSendingTeam(t)
+	team, finishTransmissions := startSlowTeam(t, nil)
 
 	sent := team.sendCover()
 
@@ -25,7 +25,7 @@ func TestStatusAndCategoryMirrorTheProvider(t *testing.T) {
 }
 
 func TestOneDestinationGetsOneFaxAtATime(t *testing.T) {
-	team, finishTransmissions := startSlowSendingTeam(t)
+	team, finishTransmissions := startSlowTeam(t, nil)
 	first, second := team.sendCover(), team.sendCover()
 	team.waitForStatus(first.ID, openapi.FaxStatusTransmitting)
 	team.waitForSendSteps(2)
@@ -37,7 +37,7 @@ func TestOneDestinationGetsOneFaxAtATime(t *testing.T) {
 }
 
 func TestBusyLineFailsInPlainWords(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
 	actual := team.sendToBusyLine(coverFields)
 
@@ -45,17 +45,17 @@ func TestBusyLineFailsInPlainWords(t *testing.T) {
 }
 
 func TestArchivedFailureLeavesTheFailedCount(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendToBusyLine(coverFields)
 	require.Equal(t, 1, apitest.Decode[openapi.FaxCounts](team.Owner.Get("/fax-counts")).SentFailed)
 
-	team.Owner.Patch("/faxes/"+failed.ID.String(), openapi.FaxUpdate{Archived: new(true)}).RequireSuccess()
+	team.Owner.Patch(buildFaxURL(failed, ""), openapi.FaxUpdate{Archived: new(true)}).RequireSuccess()
 
 	require.Zero(t, apitest.Decode[openapi.FaxCounts](team.Owner.Get("/fax-counts")).SentFailed)
 }
 
 func TestFailureNotifiesOnlyTheSender(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.Owner.Put("/device", openapi.DeviceRegistration{Token: "owner", Platform: openapi.DevicePlatformIos}).RequireSuccess()
 	team.Member.Put("/device", openapi.DeviceRegistration{Token: "member", Platform: openapi.DevicePlatformIos}).RequireSuccess()
 
@@ -66,7 +66,7 @@ func TestFailureNotifiesOnlyTheSender(t *testing.T) {
 }
 
 func TestCancelledQueuedFaxNeverReachesTheProvider(t *testing.T) {
-	team, _ := startSlowSendingTeam(t)
+	team, _ := startSlowTeam(t, nil)
 	team.waitForStatus(team.sendCover().ID, openapi.FaxStatusTransmitting)
 	queued := team.sendCover()
 
@@ -77,7 +77,7 @@ func TestCancelledQueuedFaxNeverReachesTheProvider(t *testing.T) {
 }
 
 func TestCancelIsPassedToTheProvider(t *testing.T) {
-	team, _ := startSlowSendingTeam(t)
+	team, _ := startSlowTeam(t, nil)
 	sent := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusTransmitting)
 
 	team.Owner.Post("/outbound-faxes/"+sent.ID.String()+"/cancel", nil).RequireSuccess()
@@ -87,24 +87,24 @@ func TestCancelIsPassedToTheProvider(t *testing.T) {
 }
 
 func TestCompletedFaxCannotBeCancelled(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	sent := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted)
 
 	team.Owner.Post("/outbound-faxes/"+sent.ID.String()+"/cancel", nil).RequireError(http.StatusConflict)
 }
 
 func TestCompletedFaxCannotBeRetried(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	sent := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted)
 
-	team.retry(sent.ID, openapi.OutboundRetry{}).RequireError(http.StatusConflict)
+	team.retrySend(sent.ID, openapi.OutboundRetry{}).RequireError(http.StatusConflict)
 }
 
 func TestRetryToAnotherNumberReaddressesTheCoverAndKeepsTheAttachment(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendToBusyLine(coverFields, team.readAttachment("outbound/text.pdf"))
 
-	team.retry(failed.ID, openapi.OutboundRetry{ToNumber: new("(415) 555-0163")}).RequireSuccess()
+	team.retrySend(failed.ID, openapi.OutboundRetry{ToNumber: new("(415) 555-0163")}).RequireSuccess()
 
 	actual := team.waitForStatus(failed.ID, openapi.FaxStatusCompleted)
 	require.Equal(t, new("Hello +1 415 555 0163"), actual.Outbound.CoverText)
@@ -115,34 +115,34 @@ func TestRetryToAnotherNumberReaddressesTheCoverAndKeepsTheAttachment(t *testing
 }
 
 func TestRepeatedRetryDoesNotSendAgainAfterASecondFailure(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendToBusyLine(coverFields)
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultBusy})
 	team.Owner = team.Owner.WithKey(uuid.New())
-	team.retry(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
+	team.retrySend(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
 	team.waitForStatus(failed.ID, openapi.FaxStatusFailed)
 
-	actual := apitest.Decode[openapi.Fax](team.retry(failed.ID, openapi.OutboundRetry{}))
+	actual := apitest.Decode[openapi.Fax](team.retrySend(failed.ID, openapi.OutboundRetry{}))
 
 	require.Equal(t, openapi.FaxStatusFailed, actual.Status)
 	require.Len(t, team.ListTransmissions(), 2)
 }
 
 func TestNumberIsKnownOnlyAfterASendThatDidNotFail(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.sendToBusyLine(coverFields)
 	require.False(t, apitest.Decode[openapi.Recipient](team.Owner.Get("/recipients/"+recipientNumber)).IsKnown)
 
-	team.send(apitest.Fields{"toNumber": recipientNumber, "coverText": "Hello", "recipientName": "Imani Okafor"})
+	team.sendFax(apitest.Fields{"toNumber": recipientNumber, "coverText": "Hello", "recipientName": "Imani Okafor"})
 
 	expected := openapi.Recipient{Number: recipientNumber, Name: "Imani Okafor", IsKnown: true}
 	require.Equal(t, expected, apitest.Decode[openapi.Recipient](team.Member.Get("/recipients/"+recipientNumber)))
 }
 
 func TestRecentRecipientsAreUniqueAndNewestFirst(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	for _, number := range []string{recipientNumber, otherRecipientNumber, recipientNumber} {
-		team.send(apitest.Fields{"toNumber": number, "coverText": "Hello"})
+		team.sendFax(apitest.Fields{"toNumber": number, "coverText": "Hello"})
 	}
 
 	actual := apitest.Decode[openapi.RecipientList](team.Member.Get("/recipients")).Recipients

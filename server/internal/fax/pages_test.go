@@ -13,11 +13,12 @@ import (
 
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
+	"faxroom/server/internal/document/documenttest"
 	"faxroom/server/internal/openapi"
 )
 
-func receiveDocument(t *testing.T, team apitest.Team, name string) openapi.Fax {
-	return team.Receive(simulator.InboundFax{Document: apitest.ReadDocument(t, "inbound/"+name), CallerID: harborNumber})
+func (team testTeam) receiveDocument(name string) openapi.Fax {
+	return team.Receive(simulator.InboundFax{Document: documenttest.ReadFile(team.t, "inbound/"+name), CallerID: harborNumber})
 }
 
 func decodePNGWidth(t *testing.T, response apitest.Response) int {
@@ -28,10 +29,10 @@ func decodePNGWidth(t *testing.T, response apitest.Response) int {
 }
 
 func TestPageCountIsCorrectedFromTheDocument(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := receiveDocument(t, team, "three_pages.tif")
+	team := startTeam(t)
+	fax := team.receiveDocument("three_pages.tif")
 
-	waitUntilDocumentsAreStored(t, team, fax)
+	team.waitUntilDocumentsAreStored(fax)
 
 	require.Equal(t, 3, team.GetFax(fax.ID).Pages)
 	require.Equal(t, 1728, decodePNGWidth(t, team.Member.Get(buildFaxURL(fax, "/pages/3"))))
@@ -39,16 +40,16 @@ func TestPageCountIsCorrectedFromTheDocument(t *testing.T) {
 }
 
 func TestThumbnailIsSmall(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 
 	require.Equal(t, 200, decodePNGWidth(t, team.Member.Get(buildFaxURL(fax, "/thumbnail"))))
 }
 
 func TestTruncatedPageIsFlaggedIncomplete(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := receiveDocument(t, team, "truncated_last_strip.tif")
-	waitUntilDocumentsAreStored(t, team, fax)
+	team := startTeam(t)
+	fax := team.receiveDocument("truncated_last_strip.tif")
+	team.waitUntilDocumentsAreStored(fax)
 
 	lastPage := team.Member.Get(buildFaxURL(fax, fmt.Sprint("/pages/", team.GetFax(fax.ID).Pages)))
 
@@ -56,8 +57,8 @@ func TestTruncatedPageIsFlaggedIncomplete(t *testing.T) {
 }
 
 func TestUnreadableDocumentKeepsItsFax(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := receiveDocument(t, team, "error_page.tif")
+	team := startTeam(t)
+	fax := team.receiveDocument("error_page.tif")
 
 	refusal := team.Member.Get(buildFaxURL(fax, "/pages/1")).RequireError(http.StatusUnprocessableEntity)
 
@@ -66,20 +67,19 @@ func TestUnreadableDocumentKeepsItsFax(t *testing.T) {
 }
 
 func TestPDFIsUsedWhenTheTIFFIsUnusable(t *testing.T) {
-	t.Parallel()
 	corrupt := func(context.Context, []byte, simulator.Format) ([]byte, error) { return []byte("II*\x00corrupt"), nil }
-	team := apitest.StartWithOptions(t, apitest.Options{Provider: simulator.Options{Convert: corrupt}}).CreateTeam()
-	fax := receiveDocument(t, team, "fax_g4.pdf")
+	team := startTeamWithOptions(t, apitest.Options{Provider: simulator.Options{Convert: corrupt}})
+	fax := team.receiveDocument("fax_g4.pdf")
 
 	require.Greater(t, decodePNGWidth(t, team.Member.Get(buildFaxURL(fax, "/pages/1"))), 1000)
 }
 
 func TestOldHistoryIsFetchedOnFirstOpen(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.Receive(simulator.InboundFax{
-		Document: apitest.ReadDocument(t, "inbound/g4_fine.tif"), CompletedAt: time.Now().AddDate(0, 0, -8),
+		Document: documenttest.ReadFile(t, "inbound/g4_fine.tif"), CompletedAt: time.Now().AddDate(0, 0, -8),
 	})
-	waitUntilPolled(t, team)
+	team.waitUntilPolled()
 	state, err := team.Server.Provider.GetFaxState(fax.ProviderFaxID)
 	require.NoError(t, err)
 	require.False(t, state.IsDownloaded)
@@ -89,13 +89,13 @@ func TestOldHistoryIsFetchedOnFirstOpen(t *testing.T) {
 	team.SetFaults(simulator.Faults{})
 
 	require.Equal(t, 1728, decodePNGWidth(t, team.Member.Get(buildFaxURL(fax, "/pages/1"))))
-	waitUntilDocumentsAreStored(t, team, fax)
+	team.waitUntilDocumentsAreStored(fax)
 }
 
 func TestStoredPagesAreReadableDuringAnOutage(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
-	waitUntilDocumentsAreStored(t, team, fax)
+	team.waitUntilDocumentsAreStored(fax)
 
 	team.SetFaults(simulator.Faults{Outage: true})
 
@@ -103,7 +103,7 @@ func TestStoredPagesAreReadableDuringAnOutage(t *testing.T) {
 }
 
 func TestRotationIsSharedAndReplacesTheLastOne(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 
 	for _, degrees := range []int{90, 180, 180} {
@@ -115,41 +115,20 @@ func TestRotationIsSharedAndReplacesTheLastOne(t *testing.T) {
 }
 
 func TestRotationRefusesAnUnknownPageOrAngle(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 
 	team.Member.Put(buildFaxURL(fax, "/pages/2/rotation"), jsonObject{"degrees": 90}).RequireError(http.StatusNotFound)
 	team.Member.Put(buildFaxURL(fax, "/pages/1/rotation"), jsonObject{"degrees": 45}).RequireError(http.StatusUnprocessableEntity)
 }
 
-func TestDownloadsAreOffByDefault(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := team.ReceiveFax(harborNumber)
+func TestPageThatWasCutFromTheFileShowsAsMissing(t *testing.T) {
+	team := startTeam(t)
+	fax := team.Receive(simulator.InboundFax{Document: documenttest.ReadFile(t, "inbound/truncated_last_ifd.tif"), PageCount: 3})
+	team.waitUntilDocumentsAreStored(fax)
 
-	for _, path := range []string{buildFaxURL(fax, "/download"), "/activity/export", "/deleted-faxes/export"} {
-		team.Owner.Get(path).RequireError(http.StatusForbidden)
-	}
-	require.Empty(t, listEventKinds(team.Owner, "/activity?group=downloads"))
-}
+	actual := team.Member.Get(buildFaxURL(fax, "/pages/3")).RequireError(http.StatusUnprocessableEntity)
 
-func TestDownloadReturnsTheProviderBytesAndIsAudited(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := team.ReceiveFax(harborNumber)
-	enableDownloads(team, "tiff")
-
-	response := team.Member.Get(buildFaxURL(fax, "/download")).RequireSuccess()
-
-	require.Equal(t, apitest.ReadDocument(t, "inbound/g4_fine.tif"), response.Body)
-	require.Regexp(t, `^attachment; filename="fax-[0-9-]+-14155550134\.tiff"$`, response.Header.Get("Content-Disposition"))
-	require.Equal(t, []string{"downloaded", "received"}, listEventKinds(team.Owner, buildFaxURL(fax, "/timeline")))
-}
-
-func TestDownloadConvertsWhenTheProviderLacksTheFormat(t *testing.T) {
-	team := startParallelTeam(t)
-	fax := team.ReceiveFax(harborNumber)
-	enableDownloads(team, "pdf")
-
-	response := team.Member.Get(buildFaxURL(fax, "/download")).RequireSuccess()
-
-	require.Equal(t, "application/pdf", http.DetectContentType(response.Body))
+	require.Equal(t, 3, team.GetFax(fax.ID).Pages)
+	require.Contains(t, actual.Message, "Page 3 of this fax didn't arrive")
 }

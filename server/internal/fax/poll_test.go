@@ -15,41 +15,40 @@ import (
 )
 
 // startRarelyPolledTeam returns a team whose provider is polled only on request.
-func startRarelyPolledTeam(t *testing.T) apitest.Team {
-	t.Parallel()
-	return apitest.StartWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.PollInterval = time.Hour }}).CreateTeam()
+func startRarelyPolledTeam(t *testing.T) testTeam {
+	return startTeamWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.PollInterval = time.Hour }})
 }
 
 func TestReceivedFaxArrivesAsNewAndNotifiesOnce(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	fax := team.Receive(simulator.InboundFax{CallerID: "4155550134", StationID: "HARBOR\x00 SUPPLY"})
-	waitUntilPolled(t, team)
+	team.waitUntilPolled()
 
 	require.Equal(t, openapi.FaxStatusNew, fax.Status)
 	require.Equal(t, openapi.FaxCategoryNoAction, fax.Category)
 	require.Equal(t, harborNumber, fax.RemoteNumber)
 	require.Equal(t, "HARBOR SUPPLY", fax.StationID)
-	require.Equal(t, 1, countNotifications(t, team, "received"))
+	require.Equal(t, 1, team.countNotifications("received"))
 	require.Len(t, getFaxList(team.Owner, "").Faxes, 1)
 }
 
 func TestWithheldCallerIDIsAnUnknownSender(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	require.Empty(t, team.ReceiveFax("anonymous").RemoteNumber)
 	require.Empty(t, getFaxList(team.Owner, "remoteNumber=").Faxes)
 }
 
 func TestHistoryIsSilentAndArchivedAfterSevenDays(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	recent := team.Receive(simulator.InboundFax{CompletedAt: time.Now().AddDate(0, 0, -6)})
 	old := team.Receive(simulator.InboundFax{CompletedAt: time.Now().AddDate(0, 0, -8)})
 
 	require.False(t, recent.Archived)
 	require.True(t, old.Archived)
-	require.Zero(t, countNotifications(t, team, "received"))
+	require.Zero(t, team.countNotifications("received"))
 }
 
 func TestImportLosesNoFax(t *testing.T) {
@@ -58,95 +57,95 @@ func TestImportLosesNoFax(t *testing.T) {
 	for spacingName, spacing := range spacings {
 		for behaviorName, behavior := range behaviors {
 			t.Run(spacingName+" with "+behaviorName+" bounds", func(t *testing.T) {
-				team := startParallelTeam(t)
+				team := startTeam(t)
 				require.NoError(t, team.Server.Provider.SetBehavior(behavior))
-				waitUntilPolled(t, team)
+				team.waitUntilPolled()
 
 				team.SetFaults(simulator.Faults{Outage: true})
-				deliverFaxes(t, team, 350, time.Now().AddDate(0, -1, 0), spacing)
+				team.deliverFaxes(350, time.Now().AddDate(0, -1, 0), spacing)
 				team.SetFaults(simulator.Faults{})
 
-				waitUntilFaxCount(t, team, 350)
+				team.waitUntilFaxCount(350)
 			})
 		}
 	}
 }
 
 func TestImportSurvivesProviderFaults(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{Outage: true})
-	deliverFaxes(t, team, 400, time.Now().AddDate(0, -1, 0), time.Hour)
+	team.deliverFaxes(400, time.Now().AddDate(0, -1, 0), time.Hour)
 
 	team.SetFaults(simulator.Faults{Random: simulator.RandomFaults{Seed: 7, DropResponseRate: 0.15, RateLimitRate: 0.1, ServerErrorRate: 0.15}})
 
-	waitUntilFaxCount(t, team, 400)
+	team.waitUntilFaxCount(400)
 }
 
 func TestImportResumesAfterACrashBeforeItsJobIsQueued(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{Outage: true})
-	deliverFaxes(t, team, 150, time.Now().AddDate(0, -1, 0), time.Hour)
+	team.deliverFaxes(150, time.Now().AddDate(0, -1, 0), time.Hour)
 	team.Server.ExecSQL(`UPDATE provider_polls SET scanned_at = NULL`)
 	team.Server.ExecSQL(`ALTER TABLE river_job ADD CONSTRAINT crash CHECK (kind <> 'import_faxes')`)
 	team.SetFaults(simulator.Faults{})
-	waitUntilFaxCount(t, team, 100)
+	team.waitUntilFaxCount(100)
 
 	team.Server.ExecSQL(`ALTER TABLE river_job DROP CONSTRAINT crash`)
 
-	waitUntilFaxCount(t, team, 150)
+	team.waitUntilFaxCount(150)
 }
 
 func TestFaxListedLateBehindTheNewestPageIsFound(t *testing.T) {
-	team := startParallelTeam(t)
-	deliverFaxes(t, team, 110, time.Now(), time.Second)
-	waitUntilFaxCount(t, team, 110)
+	team := startTeam(t)
+	team.deliverFaxes(110, time.Now(), time.Second)
+	team.waitUntilFaxCount(110)
 
-	deliverFaxes(t, team, 1, time.Now().Add(-3*time.Hour), 0)
+	team.deliverFaxes(1, time.Now().Add(-3*time.Hour), 0)
 	team.Server.ExecSQL(`UPDATE provider_polls SET scanned_at = scanned_at - interval '1 hour'`)
 
-	waitUntilFaxCount(t, team, 111)
+	team.waitUntilFaxCount(111)
 }
 
 func TestNewFaxDoesNotWaitBehindHistory(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{Outage: true})
 	team.Server.ExecSQL(`ALTER TABLE river_job ADD CONSTRAINT stall CHECK (kind <> 'import_faxes' OR state <> 'running')`)
-	deliverFaxes(t, team, 300, time.Now().AddDate(0, -1, 0), time.Hour)
+	team.deliverFaxes(300, time.Now().AddDate(0, -1, 0), time.Hour)
 	team.SetFaults(simulator.Faults{})
-	waitUntilFaxCount(t, team, 100)
+	team.waitUntilFaxCount(100)
 
 	team.ReceiveFax(harborNumber)
 
-	require.Equal(t, 101, queryCount(t, team, `SELECT count(*) FROM faxes`))
+	require.Equal(t, 101, team.Server.CountRows(`faxes`))
 }
 
 func TestIdlePollLeavesTheSyncCursor(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	team.ReceiveFax(harborNumber)
 	expected := getFaxList(team.Owner, "").SyncCursor
 
-	waitUntilPolled(t, team)
+	team.waitUntilPolled()
 
 	require.Equal(t, expected, getFaxList(team.Owner, "").SyncCursor)
 }
 
 func TestPollingResumesWhenRefusedCredentialsWorkAgain(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	isRefused := func() bool {
 		return apitest.Decode[openapi.Profile](team.Member.Get("/me")).Workspace.IsCredentialRefused
 	}
 	team.SetFaults(simulator.Faults{RefuseCredentials: true})
 	apitest.WaitUntil(t, "the refusal is reported", isRefused)
-	deliverFaxes(t, team, 1, time.Now(), 0)
+	team.deliverFaxes(1, time.Now(), 0)
 
 	team.SetFaults(simulator.Faults{})
 
 	apitest.WaitUntil(t, "the refusal is cleared", func() bool { return !isRefused() })
-	waitUntilFaxCount(t, team, 1)
+	team.waitUntilFaxCount(1)
 }
 
 func TestForbiddenListIsACredentialRefusal(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	team.Server.ExecSQL(`UPDATE workspaces SET user_id = 'unassigned'`)
 
@@ -160,21 +159,21 @@ func TestAnotherProviderAccountImportsItsHistory(t *testing.T) {
 	team.ReceiveFax(harborNumber)
 	team.Account = simulator.NewAccount("+14155550111")
 	require.NoError(t, team.Server.Provider.AddAccount(team.Account))
-	deliverFaxes(t, team, 120, time.Now().AddDate(0, -1, 0), 48*time.Hour)
+	team.deliverFaxes(120, time.Now().AddDate(0, -1, 0), 48*time.Hour)
 
 	team.Owner.Put("/workspace/credentials", openapi.Credentials{
 		AppID: team.Account.AppID, APIKey: team.Account.APIKey, UserID: team.Account.UserID, FaxNumber: team.Account.Number,
 	}).RequireSuccess()
 
-	waitUntilFaxCount(t, team, 121)
-	require.Equal(t, 1, countNotifications(t, team, "received"))
+	team.waitUntilFaxCount(121)
+	require.Equal(t, 1, team.countNotifications("received"))
 }
 
 func TestHangingWorkspaceDoesNotBlockAnother(t *testing.T) {
-	hanging := startParallelTeam(t)
+	hanging := startTeam(t)
 	healthy := hanging.Server.CreateTeam()
 	hanging.SetFaults(simulator.Faults{Hang: true})
-	deliverFaxes(t, hanging, 1, time.Now(), 0)
+	hanging.deliverFaxes(1, time.Now(), 0)
 	hanging.Owner.Post("/provider-polls", nil).RequireSuccess()
 
 	healthy.ReceiveFax(harborNumber)
@@ -183,29 +182,29 @@ func TestHangingWorkspaceDoesNotBlockAnother(t *testing.T) {
 }
 
 func TestPollingResumesWhenAKilledInstanceLeaseExpires(t *testing.T) {
-	team := startParallelTeam(t)
-	waitUntilPolled(t, team)
+	team := startTeam(t)
+	team.waitUntilPolled()
 
 	team.Server.ExecSQL(`UPDATE provider_polls SET lease_until = now() + interval '1 second'`)
-	deliverFaxes(t, team, 1, time.Now(), 0)
+	team.deliverFaxes(1, time.Now(), 0)
 
-	waitUntilFaxCount(t, team, 1)
+	team.waitUntilFaxCount(1)
 }
 
 func TestWebhookTriggersAPollAndIgnoresItsBody(t *testing.T) {
 	team := startRarelyPolledTeam(t)
 	server := team.Server
 	webhookURL := *apitest.Decode[openapi.Profile](team.Owner.Get("/me")).Workspace.WebhookURL
-	deliverFaxes(t, team, 1, time.Now(), 0)
+	team.deliverFaxes(1, time.Now(), 0)
 
 	server.NewClient("").Post(strings.TrimPrefix(webhookURL, server.URL), jsonObject{"fax_id": "invented"}).RequireSuccess()
 
-	waitUntilFaxCount(t, team, 1)
+	team.waitUntilFaxCount(1)
 	server.NewClient("").Post("/provider-webhooks/unknown", nil).RequireError(http.StatusNotFound)
 }
 
 func TestStaleProviderIsReported(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	require.Nil(t, getFaxList(team.Owner, "").ProviderStaleSince)
 
 	team.SetFaults(simulator.Faults{Outage: true})

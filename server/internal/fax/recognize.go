@@ -72,15 +72,15 @@ func (s *Service) recognizePage(ctx context.Context, fax openapi.Fax, content []
 		return err
 	}
 	if result.Rotation != 0 && fax.Direction == openapi.FaxDirectionIn {
-		if err := s.turnPageUpright(ctx, fax, openapi.PageRotation{PageNumber: pageNumber, Degrees: result.Rotation}); err != nil {
+		if err := s.applyRecognizedRotation(ctx, fax, openapi.PageRotation{PageNumber: pageNumber, Degrees: result.Rotation}); err != nil {
 			return err
 		}
 	}
 	return s.storePageText(ctx, fax, pageNumber, result.Text)
 }
 
-// turnPageUpright leaves a rotation that a member has set.
-func (s *Service) turnPageUpright(ctx context.Context, fax openapi.Fax, rotation openapi.PageRotation) error {
+// applyRecognizedRotation leaves a rotation that a member has set.
+func (s *Service) applyRecognizedRotation(ctx context.Context, fax openapi.Fax, rotation openapi.PageRotation) error {
 	_, err := s.changeFax(ctx, fax.WorkspaceID, fax.ID, func(change workspace.Change, current openapi.Fax) ([]openapi.AuditEvent, error) {
 		if _, isSet := findPageRotation(current, rotation.PageNumber); isSet {
 			return nil, errUnchanged

@@ -18,16 +18,15 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
-func startRecognizingTeam(t *testing.T) apitest.Team {
-	t.Parallel()
-	return apitest.StartWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.IsTextRecognitionOff = false }}).CreateTeam()
+func startRecognizingTeam(t *testing.T) testTeam {
+	return startTeamWithOptions(t, apitest.Options{Configure: func(settings *config.Config) { settings.IsTextRecognitionOff = false }})
 }
 
-func waitUntilRecognized(t *testing.T, team apitest.Team, fax openapi.Fax, pageCount int) {
-	t.Helper()
+func (team testTeam) waitUntilRecognized(fax openapi.Fax, pageCount int) {
+	team.t.Helper()
 	for pageNumber := 1; pageNumber <= pageCount; pageNumber++ {
-		apitest.WaitUntil(t, "the page is recognised", func() bool {
-			return queryCount(t, team, `SELECT count(*) FROM page_texts WHERE fax_id = $1 AND page_number = $2`, fax.ID, pageNumber) == 1
+		apitest.WaitUntil(team.t, "the page is recognised", func() bool {
+			return team.Server.CountRows(`page_texts WHERE fax_id = $1 AND page_number = $2`, fax.ID, pageNumber) == 1
 		})
 	}
 }
@@ -41,8 +40,8 @@ func TestManifestWordsFindTheirFaxes(t *testing.T) {
 	team := startRecognizingTeam(t)
 
 	for _, name := range []string{"g4_standard.tif", "fax_g4.pdf", "three_pages.tif"} {
-		fax, pages := receiveDocument(t, team, name), findInboundSample(t, name).Pages
-		waitUntilRecognized(t, team, fax, len(pages))
+		fax, pages := team.receiveDocument(name), findInboundSample(t, name).Pages
+		team.waitUntilRecognized(fax, len(pages))
 		var allWords []string
 		for _, page := range pages {
 			allWords = append(allWords, page.Words...)
@@ -53,7 +52,7 @@ func TestManifestWordsFindTheirFaxes(t *testing.T) {
 
 func TestSearchResultOpensAtTheMatchingPage(t *testing.T) {
 	team := startRecognizingTeam(t)
-	waitUntilRecognized(t, team, receiveDocument(t, team, "three_pages.tif"), 3)
+	team.waitUntilRecognized(team.receiveDocument("three_pages.tif"), 3)
 	words := findInboundSample(t, "three_pages.tif").Pages[2].Words
 
 	match := getFaxList(team.Owner, "query="+url.QueryEscape(strings.Join(words, " "))).Faxes[0].Match
@@ -64,9 +63,9 @@ func TestSearchResultOpensAtTheMatchingPage(t *testing.T) {
 
 func TestUpsideDownPageIsTurnedUpright(t *testing.T) {
 	team := startRecognizingTeam(t)
-	fax := receiveDocument(t, team, "g4_upside_down.tif")
+	fax := team.receiveDocument("g4_upside_down.tif")
 
-	waitUntilRecognized(t, team, fax, 1)
+	team.waitUntilRecognized(fax, 1)
 
 	require.Equal(t, []openapi.PageRotation{{PageNumber: 1, Degrees: 180}}, team.GetFax(fax.ID).PageRotations)
 }
@@ -75,23 +74,23 @@ func TestRecognitionLeavesAMemberRotation(t *testing.T) {
 	team := startRecognizingTeam(t)
 	// Old history is not fetched or recognised until it is opened.
 	fax := team.Receive(simulator.InboundFax{
-		Document: apitest.ReadDocument(t, "inbound/g4_upside_down.tif"), CompletedAt: time.Now().AddDate(0, -1, 0),
+		Document: documenttest.ReadFile(t, "inbound/g4_upside_down.tif"), CompletedAt: time.Now().AddDate(0, -1, 0),
 	})
 	for _, degrees := range []int{90, 0} {
 		team.Member.Put(buildFaxURL(fax, "/pages/1/rotation"), jsonObject{"degrees": degrees}).RequireSuccess()
 	}
 
 	team.Member.Get(buildFaxURL(fax, "/pages/1")).RequireSuccess()
-	waitUntilRecognized(t, team, fax, 1)
+	team.waitUntilRecognized(fax, 1)
 
 	require.Equal(t, []openapi.PageRotation{{PageNumber: 1, Degrees: 0}}, team.GetFax(fax.ID).PageRotations)
 }
 
 func TestSentFaxIsFoundByTheWordsOnItsPages(t *testing.T) {
-	team := sendingTeam{startRecognizingTeam(t), t}
-	sent := team.send(apitest.Fields{"toNumber": recipientNumber, "coverText": "The radiology report is attached."})
+	team := startRecognizingTeam(t)
+	sent := team.sendFax(apitest.Fields{"toNumber": recipientNumber, "coverText": "The radiology report is attached."})
 
-	waitUntilRecognized(t, team.Team, sent, 1)
+	team.waitUntilRecognized(sent, 1)
 
 	require.Equal(t, collectFaxIDs(sent), searchFaxIDs(team.Owner, "radiology"))
 }

@@ -118,7 +118,7 @@ func applyReplies(ctx context.Context, change workspace.Change, replies []openap
 	updatedFaxes, err := database.QueryRows[openapi.Fax](ctx, change, `
 		UPDATE faxes SET
 			status = CASE WHEN newest.method IS NULL THEN 'Viewed' ELSE 'Replied' END,
-			category = CASE WHEN category_manual OR category = 'Spam' THEN category
+			category = CASE WHEN category_manual THEN category
 				ELSE coalesce('Replied' || initcap(newest.method), 'NoAction') END,
 			archived = archived AND newest.method IS NOT NULL,
 			hidden = hidden AND (newest.method IS NOT NULL OR category = 'Spam'),

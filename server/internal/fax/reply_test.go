@@ -15,16 +15,16 @@ import (
 )
 
 func logReply(client apitest.Client, answered openapi.Fax, input openapi.ReplyLog) openapi.ReplyEvent {
-	return apitest.Decode[openapi.ReplyEvent](client.Post("/faxes/"+answered.ID.String()+"/replies", input))
+	return apitest.Decode[openapi.ReplyEvent](client.Post(buildFaxURL(answered, "/replies"), input))
 }
 
 var phoneReply = openapi.ReplyLog{Method: openapi.ReplyMethodPhone}
 
 func TestFaxIsRepliedOnceItsReplyIsQueued(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 
-	sent := team.send(buildReplyFields(answered))
+	sent := team.sendFax(buildReplyFields(answered))
 
 	actual := team.GetFax(answered.ID)
 	require.Equal(t, openapi.FaxStatusReplied, actual.Status)
@@ -34,9 +34,9 @@ func TestFaxIsRepliedOnceItsReplyIsQueued(t *testing.T) {
 }
 
 func TestReplyKeepsAManualCategory(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
-	team.Owner.Patch("/faxes/"+answered.ID.String(), openapi.FaxUpdate{Category: new(openapi.FaxCategoryNoAction)}).RequireSuccess()
+	team.Owner.Patch(buildFaxURL(answered, ""), openapi.FaxUpdate{Category: new(openapi.FaxCategoryNoAction)}).RequireSuccess()
 
 	logReply(team.Owner, answered, phoneReply)
 
@@ -44,9 +44,9 @@ func TestReplyKeepsAManualCategory(t *testing.T) {
 }
 
 func TestFailedReplyReturnsTheFaxToAwaitingReply(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
-	team.Owner.Patch("/faxes/"+answered.ID.String(), openapi.FaxUpdate{Archived: new(true)}).RequireSuccess()
+	team.Owner.Patch(buildFaxURL(answered, ""), openapi.FaxUpdate{Archived: new(true)}).RequireSuccess()
 
 	team.sendToBusyLine(buildReplyFields(answered))
 
@@ -57,7 +57,7 @@ func TestFailedReplyReturnsTheFaxToAwaitingReply(t *testing.T) {
 }
 
 func TestFailedReplyLeavesAnotherReplyStanding(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 	logReply(team.Member, answered, openapi.ReplyLog{Method: openapi.ReplyMethodText})
 
@@ -67,47 +67,47 @@ func TestFailedReplyLeavesAnotherReplyStanding(t *testing.T) {
 }
 
 func TestRetriedReplyStandsAgain(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 	failed := team.sendToBusyLine(buildReplyFields(answered))
 
-	team.retry(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
+	team.retrySend(failed.ID, openapi.OutboundRetry{}).RequireSuccess()
 
 	require.Equal(t, openapi.FaxCategoryRepliedFax, team.GetFax(answered.ID).Category)
 }
 
 func TestReplyThatATeammateHasOvertakenIsRefused(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 	fields := buildReplyFields(answered)
 	fields["seenVersion"] = strconv.Itoa(answered.Version)
 	logReply(team.Member, answered, phoneReply)
 
-	actual := team.post(fields).RequireError(http.StatusConflict)
+	actual := team.postFax(fields).RequireError(http.StatusConflict)
 
 	require.Equal(t, openapi.Error{Code: openapi.ErrorCodeAlreadyReplied, Message: "Dana Ortiz has already replied to this fax."}, actual)
 }
 
 func TestSecondReplyIsAcceptedOnceTheFirstWasSeen(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 	logReply(team.Member, answered, phoneReply)
 	fields := buildReplyFields(answered)
 	fields["seenVersion"] = strconv.Itoa(team.GetFax(answered.ID).Version)
 
-	team.send(fields)
+	team.sendFax(fields)
 
 	require.Len(t, team.listReplies(answered.ID), 2)
 }
 
 func TestSentFaxCannotBeRepliedTo(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
-	team.post(buildReplyFields(team.sendCover())).RequireError(http.StatusUnprocessableEntity)
+	team.postFax(buildReplyFields(team.sendCover())).RequireError(http.StatusUnprocessableEntity)
 }
 
 func TestRepeatedLoggedReplyIsStoredOnce(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.ReceiveFax(recipientNumber)
 	client := team.Member.WithKey(uuid.New())
 	expected := logReply(client, answered, phoneReply)
@@ -119,7 +119,7 @@ func TestRepeatedLoggedReplyIsStoredOnce(t *testing.T) {
 }
 
 func TestReplyLoggedOfflineKeepsItsTime(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	answered := team.Receive(simulator.InboundFax{Document: []byte("fax"), CallerID: recipientNumber, CompletedAt: time.Now().Add(-2 * time.Minute)})
 	expected := time.Now().Add(-time.Minute).UTC().Truncate(time.Second)
 
@@ -129,9 +129,19 @@ func TestReplyLoggedOfflineKeepsItsTime(t *testing.T) {
 }
 
 func TestLoggedReplyCannotBeInTheFuture(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
 	actual := logReply(team.Member, team.ReceiveFax(recipientNumber), openapi.ReplyLog{Method: openapi.ReplyMethodPhone, At: new(time.Now().Add(time.Hour))})
 
 	require.False(t, actual.At.After(time.Now()))
+}
+
+func TestReplyReplacesTheAutomaticSpamCategory(t *testing.T) {
+	team := startTeam(t)
+	addSpamNumber(team.Owner, recipientNumber)
+	answered := team.ReceiveFax(recipientNumber)
+
+	logReply(team.Owner, answered, phoneReply)
+
+	require.Equal(t, openapi.FaxCategoryRepliedPhone, team.GetFax(answered.ID).Category)
 }

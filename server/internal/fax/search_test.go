@@ -10,10 +10,11 @@ import (
 
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/openapi"
+	"faxroom/server/internal/propertytest"
 )
 
 func TestSearchFindsANumberInAnySpelling(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	clinic, london := team.ReceiveFax(clinicNumber), team.ReceiveFax("+442079460123")
 	team.ReceiveFax("+13125550148")
 
@@ -27,7 +28,7 @@ func TestSearchFindsANumberInAnySpelling(t *testing.T) {
 }
 
 func TestSearchCombinesStationSenderNumberAndNotes(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.Receive(simulator.InboundFax{CallerID: harborNumber, StationID: "PIER NINE"})
 	team.ReceiveFax(clinicNumber)
 	team.Owner.Put("/senders/"+harborNumber, jsonObject{"name": "Zoë Müller", "organisation": "Harbor Supply"}).RequireSuccess()
@@ -41,7 +42,7 @@ func TestSearchCombinesStationSenderNumberAndNotes(t *testing.T) {
 }
 
 func TestSearchAlsoMatchesTheNumbersOfDeviceContacts(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	team.ReceiveFax(clinicNumber)
 
@@ -51,7 +52,7 @@ func TestSearchAlsoMatchesTheNumbersOfDeviceContacts(t *testing.T) {
 }
 
 func TestSearchShowsTheMatchingWordsOfANote(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	createNote(team.Owner, team.ReceiveFax(harborNumber), "Please call Dr Thackeray today.")
 
 	actual := getFaxList(team.Owner, "query=thack").Faxes[0].Match
@@ -60,7 +61,7 @@ func TestSearchShowsTheMatchingWordsOfANote(t *testing.T) {
 }
 
 func TestSearchIncludesArchivedFaxesUnlessAFilterExcludesThem(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	patchFax(team.Owner, team.ReceiveFax(harborNumber), jsonObject{"archived": true})
 
 	for filter, expectedCount := range map[string]int{"all": 1, "archived": 1, "new": 0, "mine": 0, "sent": 0} {
@@ -69,9 +70,9 @@ func TestSearchIncludesArchivedFaxesUnlessAFilterExcludesThem(t *testing.T) {
 }
 
 func TestSearchIsPaged(t *testing.T) {
-	team := startParallelTeam(t)
-	deliverFaxes(t, team, 70, time.Now().AddDate(0, -1, 0), time.Minute)
-	waitUntilFaxCount(t, team, 70)
+	team := startTeam(t)
+	team.deliverFaxes(70, time.Now().AddDate(0, -1, 0), time.Minute)
+	team.waitUntilFaxCount(70)
 
 	first := getFaxList(team.Owner, "query=0134")
 	second := getFaxList(team.Owner, "query=0134&cursor="+url.QueryEscape(*first.NextCursor))
@@ -82,7 +83,7 @@ func TestSearchIsPaged(t *testing.T) {
 }
 
 func TestSearchTreatsOperatorsAsText(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	createNote(team.Owner, fax, "O'Brien & sons")
 
@@ -95,13 +96,13 @@ func TestSearchTreatsOperatorsAsText(t *testing.T) {
 }
 
 func TestAnyNoteIsFoundByItsOwnText(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	texts := rapid.StringN(1, 60, -1)
 
-	for seed := range 100 {
-		text := "a " + texts.Example(seed)
+	propertytest.Check(t, 100, func(t *rapid.T) {
+		text := "a " + texts.Draw(t, "text")
 		createNote(team.Owner, fax, text)
-		require.Equal(t, collectFaxIDs(fax), searchFaxIDs(team.Owner, text), "seed %d", seed)
-	}
+		require.Equal(t, collectFaxIDs(fax), searchFaxIDs(team.Owner, text))
+	})
 }

@@ -76,7 +76,7 @@ func setOutboundStatus(ctx context.Context, change workspace.Change, attempt sen
 	_, err := change.Exec(ctx, `
 		WITH outbound AS (UPDATE outbound_faxes SET error = $3 WHERE fax_id = $1)
 		UPDATE faxes SET status = $2, provider_fax_id = $4, version = $5, updated_at = now(),
-			category = CASE WHEN category_manual THEN category WHEN $2 = 'Failed' THEN 'NoAction' ELSE $2 END,
+			category = CASE WHEN $2 = 'Failed' THEN 'NoAction' ELSE $2 END,
 			archived = archived AND $2 <> 'Failed'
 		WHERE id = $1`, attempt.FaxID, status, failureReason, attempt.ProviderFaxID, change.Version)
 	return err

@@ -5,14 +5,10 @@ import (
 	"net/http/httptest"
 	"net/http/httputil"
 	"net/url"
-	"sync/atomic"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
-	"faxroom/server/dev/simulator"
-	"faxroom/server/internal/api/apitest"
 	"faxroom/server/internal/config"
 	"faxroom/server/internal/openapi"
 )
@@ -30,21 +26,13 @@ func startCancelRefusingProxy(t *testing.T, providerURL string) string {
 }
 
 func TestRefusedCancellationDoesNotHideTheDelivery(t *testing.T) {
-	t.Parallel()
-	var clockOffset atomic.Int64
-	team := sendingTeam{apitest.StartWithOptions(t, apitest.Options{
-		Provider: simulator.Options{
-			InProgressDuration: time.Hour,
-			Now:                func() time.Time { return time.Now().Add(time.Duration(clockOffset.Load())) },
-		},
-		Configure: func(settings *config.Config) {
-			settings.FaxProviderURL = startCancelRefusingProxy(t, settings.FaxProviderURL)
-		},
-	}).CreateTeam(), t}
+	team, finishTransmissions := startSlowTeam(t, func(settings *config.Config) {
+		settings.FaxProviderURL = startCancelRefusingProxy(t, settings.FaxProviderURL)
+	})
 	sent := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusTransmitting)
 	team.Owner.Post("/outbound-faxes/"+sent.ID.String()+"/cancel", nil).RequireSuccess()
 
-	clockOffset.Add(int64(time.Hour))
+	finishTransmissions()
 
 	team.waitForStatus(sent.ID, openapi.FaxStatusCompleted)
 }

@@ -12,7 +12,7 @@ import (
 )
 
 func TestLargeFaxesAreSubmittedOneAtATime(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	sendToBusyLine := func(toNumber string) openapi.Fax {
 		return team.sendToBusyLine(apitest.Fields{"toNumber": toNumber, "coverText": "Records"})
 	}
@@ -22,14 +22,14 @@ func TestLargeFaxesAreSubmittedOneAtATime(t *testing.T) {
 	team.SetFaults(simulator.Faults{Hang: true})
 	countAttempts := func(phase string) int { return team.Server.CountRows(`send_attempts WHERE phase = $1`, phase) }
 
-	team.retry(faxes[0].ID, openapi.OutboundRetry{}).RequireSuccess()
+	team.retrySend(faxes[0].ID, openapi.OutboundRetry{}).RequireSuccess()
 	apitest.WaitUntil(t, "the first fax is being submitted", func() bool { return countAttempts("submitted") == 1 })
-	team.retry(faxes[1].ID, openapi.OutboundRetry{}).RequireSuccess()
+	team.retrySend(faxes[1].ID, openapi.OutboundRetry{}).RequireSuccess()
 	apitest.WaitUntil(t, "the second fax's job has run and left it queued", func() bool {
 		return team.Server.CountRows(`river_job JOIN send_attempts ON send_attempts.id::text = args->>'attemptId'
 			WHERE phase = 'queued' AND metadata ? 'snoozes'`) == 1
 	})
-	team.send(apitest.Fields{"toNumber": "+14155550177", "coverText": "Small"})
+	team.sendFax(apitest.Fields{"toNumber": "+14155550177", "coverText": "Small"})
 	apitest.WaitUntil(t, "a small fax is being submitted too", func() bool { return countAttempts("submitted") == 2 })
 
 	require.Equal(t, 1, countAttempts("queued"))

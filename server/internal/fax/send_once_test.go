@@ -14,7 +14,7 @@ import (
 )
 
 func TestDoubleTapSendsOneFax(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	client := team.Owner.WithKey(uuid.New())
 	responses := make([]apitest.Response, 4)
 
@@ -33,7 +33,7 @@ func TestDoubleTapSendsOneFax(t *testing.T) {
 }
 
 func TestRepeatAfterLostResponseToTheAppSendsOneFax(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	client := team.Owner.WithKey(uuid.New())
 	expected := apitest.Decode[openapi.Fax](client.Post("/outbound-faxes", buildCoverForm()))
 	team.waitForStatus(expected.ID, openapi.FaxStatusCompleted)
@@ -45,11 +45,11 @@ func TestRepeatAfterLostResponseToTheAppSendsOneFax(t *testing.T) {
 }
 
 func TestRepeatAfterDeletionSendsNothing(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	client := team.Owner.WithKey(uuid.New())
 	sent := apitest.Decode[openapi.Fax](client.Post("/outbound-faxes", buildCoverForm()))
 	team.waitForStatus(sent.ID, openapi.FaxStatusCompleted)
-	team.Owner.Delete("/faxes/" + sent.ID.String()).RequireSuccess()
+	team.Owner.Delete(buildFaxURL(sent, "")).RequireSuccess()
 
 	client.Post("/outbound-faxes", buildCoverForm()).RequireError(http.StatusNotFound)
 
@@ -57,7 +57,7 @@ func TestRepeatAfterDeletionSendsNothing(t *testing.T) {
 }
 
 func TestLostResponseFromTheProviderSendsOneFax(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultDropResponse})
 
 	team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted)
@@ -66,7 +66,7 @@ func TestLostResponseFromTheProviderSendsOneFax(t *testing.T) {
 }
 
 func TestProviderServerErrorSendsOneFax(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultServerError})
 
 	team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted)
@@ -75,7 +75,7 @@ func TestProviderServerErrorSendsOneFax(t *testing.T) {
 }
 
 func TestWorkerDeathAfterAcceptanceSendsOneFax(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	// Nothing that follows the provider call can be stored, as if the worker had died there.
 	team.Server.ExecSQL(`ALTER TABLE send_attempts ADD CONSTRAINT worker_died CHECK (phase <> 'accepted')`)
 	sent := team.sendCover()
@@ -88,7 +88,7 @@ func TestWorkerDeathAfterAcceptanceSendsOneFax(t *testing.T) {
 }
 
 func TestRateLimitedSendIsRepeated(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{SendFault: simulator.SendFaultRateLimit})
 	sent := team.sendCover()
 	team.waitForSendSteps(1)
@@ -100,7 +100,7 @@ func TestRateLimitedSendIsRepeated(t *testing.T) {
 }
 
 func TestSendResumesWhenCredentialsWorkAgain(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.SetFaults(simulator.Faults{RefuseCredentials: true})
 	sent := team.sendCover()
 	team.waitForSendSteps(1)
@@ -113,7 +113,7 @@ func TestSendResumesWhenCredentialsWorkAgain(t *testing.T) {
 
 // sendUnconfirmed returns a fax that has failed for lack of confirmation. The provider's sent list
 // stays unavailable until the caller clears the faults.
-func (team sendingTeam) sendUnconfirmed(fault simulator.SendFault) openapi.Fax {
+func (team testTeam) sendUnconfirmed(fault simulator.SendFault) openapi.Fax {
 	team.SetFaults(simulator.Faults{SendFault: fault})
 	team.Server.ExecSQL(`ALTER TABLE send_attempts ADD CONSTRAINT unlisted CHECK (phase <> 'accepted')`)
 	sent := team.sendCover()
@@ -126,7 +126,7 @@ func (team sendingTeam) sendUnconfirmed(fault simulator.SendFault) openapi.Fax {
 }
 
 func TestUncertainSendFailsAfterFifteenMinutesWithoutResubmission(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
 	actual := team.sendUnconfirmed(simulator.SendFaultServerErrorUnaccepted)
 
@@ -137,7 +137,7 @@ func TestUncertainSendFailsAfterFifteenMinutesWithoutResubmission(t *testing.T) 
 }
 
 func TestUnconfirmedFaxCompletesWhenTheProviderListsIt(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendUnconfirmed(simulator.SendFaultServerError)
 
 	team.SetFaults(simulator.Faults{})
@@ -146,32 +146,32 @@ func TestUnconfirmedFaxCompletesWhenTheProviderListsIt(t *testing.T) {
 }
 
 func TestRetryOfUnconfirmedFaxWarnsFirst(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendUnconfirmed(simulator.SendFaultServerErrorUnaccepted)
 	team.SetFaults(simulator.Faults{})
 
-	actual := team.retry(failed.ID, openapi.OutboundRetry{}).RequireError(http.StatusConflict)
+	actual := team.retrySend(failed.ID, openapi.OutboundRetry{}).RequireError(http.StatusConflict)
 
 	require.Equal(t, openapi.ErrorCodeUnconfirmedSend, actual.Code)
 }
 
 func TestRetryOfUnconfirmedFaxSendsOnceAccepted(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendUnconfirmed(simulator.SendFaultServerErrorUnaccepted)
 	team.SetFaults(simulator.Faults{})
 
-	team.retry(failed.ID, openapi.OutboundRetry{IsDuplicateAccepted: new(true)}).RequireSuccess()
+	team.retrySend(failed.ID, openapi.OutboundRetry{IsDuplicateAccepted: new(true)}).RequireSuccess()
 
 	team.waitForStatus(failed.ID, openapi.FaxStatusCompleted)
 	require.Len(t, team.ListTransmissions(), 1)
 }
 
 func TestRetryDoesNotResendAFaxThatTheProviderHas(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	failed := team.sendUnconfirmed(simulator.SendFaultServerError)
 	team.SetFaults(simulator.Faults{})
 
-	team.retry(failed.ID, openapi.OutboundRetry{IsDuplicateAccepted: new(true)})
+	team.retrySend(failed.ID, openapi.OutboundRetry{IsDuplicateAccepted: new(true)})
 
 	team.waitForStatus(failed.ID, openapi.FaxStatusCompleted)
 	require.Len(t, team.ListTransmissions(), 1)

@@ -3,7 +3,6 @@ package fax
 import (
 	"cmp"
 	"context"
-	"strings"
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/audit"
@@ -46,7 +45,7 @@ func (s *Service) SaveSender(ctx context.Context, actor workspace.Actor, number 
 }
 
 func buildSender(actor workspace.Actor, number string, update openapi.SenderUpdate) (sender openapi.Sender, err error) {
-	sender = openapi.Sender{Name: collapseSpaces(update.Name), Organisation: collapseSpaces(update.Organisation)}
+	sender = openapi.Sender{Name: workspace.NormalizeName(update.Name), Organisation: workspace.NormalizeName(update.Organisation)}
 	if sender.Name == "" && sender.Organisation == "" {
 		return sender, apperror.NewInvalid("name", "Enter a name or an organisation.")
 	}
@@ -91,9 +90,4 @@ func parseOptionalNumber(actor workspace.Actor, field string, input *string) (*s
 	}
 	number, err := actor.ParseNumber(field, *input)
 	return &number, err
-}
-
-// collapseSpaces makes names that differ only in white space equal.
-func collapseSpaces(text string) string {
-	return strings.Join(strings.Fields(text), " ")
 }

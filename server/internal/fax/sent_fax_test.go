@@ -12,10 +12,10 @@ import (
 )
 
 func TestSentFaxIsFoundByRecipientAndNumber(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	team.ReceiveFax(recipientNumber)
 
-	sent := team.send(apitest.Fields{
+	sent := team.sendFax(apitest.Fields{
 		"toNumber": recipientNumber, "coverText": "Hello", "recipientName": "Lee Park", "recipientOrganisation": "Harbor Supply",
 	})
 
@@ -26,7 +26,7 @@ func TestSentFaxIsFoundByRecipientAndNumber(t *testing.T) {
 }
 
 func TestSentFiltersFollowTheStatus(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 	completed := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusCompleted)
 	failed := team.sendToBusyLine(coverFields)
 
@@ -38,8 +38,8 @@ func TestSentFiltersFollowTheStatus(t *testing.T) {
 }
 
 func TestSentFaxDownloadsAsTIFF(t *testing.T) {
-	team := startSendingTeam(t)
-	enableDownloads(team.Team, "tiff")
+	team := startTeam(t)
+	team.enableDownloads("tiff")
 
 	content := team.Member.Get(buildFaxURL(team.sendCover(), "/download")).RequireSuccess().Body
 
@@ -49,7 +49,7 @@ func TestSentFaxDownloadsAsTIFF(t *testing.T) {
 }
 
 func TestSentFaxIsDeletedOnlyOnceItHasFinished(t *testing.T) {
-	team, finishTransmissions := startSlowSendingTeam(t)
+	team, finishTransmissions := startSlowTeam(t, nil)
 	sent := team.waitForStatus(team.sendCover().ID, openapi.FaxStatusTransmitting)
 
 	team.Owner.Delete(buildFaxURL(sent, "")).RequireError(http.StatusConflict)
@@ -57,11 +57,11 @@ func TestSentFaxIsDeletedOnlyOnceItHasFinished(t *testing.T) {
 	completed := team.waitForStatus(sent.ID, openapi.FaxStatusCompleted)
 	team.Owner.Delete(buildFaxURL(sent, "")).RequireSuccess()
 
-	waitUntilDeletedAtProvider(t, team.Team, completed)
+	team.waitUntilDeletedAtProvider(completed)
 }
 
 func TestSentFaxHasNoManualCategory(t *testing.T) {
-	team := startSendingTeam(t)
+	team := startTeam(t)
 
 	team.Owner.Patch(buildFaxURL(team.sendCover(), ""), jsonObject{"category": "Spam"}).RequireError(http.StatusUnprocessableEntity)
 }

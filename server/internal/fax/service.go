@@ -39,16 +39,14 @@ type Service struct {
 
 // RegisterJobs adds the package's workers and schedules to s.Jobs.
 func (s *Service) RegisterJobs() {
-	s.registerInboundJobs()
-	s.registerOutboundJobs()
-}
-
-func (s *Service) registerInboundJobs() {
 	job.Register(s.Jobs, pollLeaseDuration, s.schedulePolls)
 	job.Register(s.Jobs, pollLeaseDuration, s.pollProvider)
 	job.Register(s.Jobs, time.Minute, s.importFaxes)
 	job.Register(s.Jobs, 2*efax.TransferTimeout+time.Minute, s.fetchDocuments)
 	job.Register(s.Jobs, 10*time.Minute, s.recognizeText)
 	job.Register(s.Jobs, time.Minute, s.deleteProviderFax)
+	job.Register(s.Jobs, efax.TransferTimeout+30*time.Second, s.advanceSend)
+	job.Register(s.Jobs, time.Minute, s.deleteExpiredPreviews)
 	s.Jobs.Schedule(s.PollInterval, job.SchedulePolls{})
+	s.Jobs.Schedule(10*time.Minute, job.DeleteExpiredPreviews{})
 }

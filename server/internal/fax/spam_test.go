@@ -14,12 +14,12 @@ func addSpamNumber(client apitest.Client, number string) openapi.SpamNumber {
 	return apitest.Decode[openapi.SpamNumber](client.Post("/spam-numbers", jsonObject{"number": number}))
 }
 
-func addExclusion(team apitest.Team, entry jsonObject) openapi.ExclusionEntry {
+func (team testTeam) addExclusion(entry jsonObject) openapi.ExclusionEntry {
 	return apitest.Decode[openapi.ExclusionEntry](team.Owner.Post("/exclusions", entry))
 }
 
 func TestMarkSpamHidesAndNotSpamShows(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	marked := patchFax(team.Member, team.ReceiveFax(harborNumber), jsonObject{"category": "Spam"})
 	unmarked := patchFax(team.Member, marked, jsonObject{"categoryManual": false})
@@ -31,7 +31,7 @@ func TestMarkSpamHidesAndNotSpamShows(t *testing.T) {
 }
 
 func TestFaxFromASpamNumberArrivesHiddenAndSilent(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	addSpamNumber(team.Owner, "(415) 555-0134")
 
 	fax := team.ReceiveFax(harborNumber)
@@ -39,18 +39,18 @@ func TestFaxFromASpamNumberArrivesHiddenAndSilent(t *testing.T) {
 	require.Equal(t, openapi.FaxCategorySpam, fax.Category)
 	require.True(t, fax.Hidden)
 	require.False(t, fax.CategoryManual)
-	require.Zero(t, countNotifications(t, team, "received"))
+	require.Zero(t, team.countNotifications("received"))
 }
 
 func TestAddingASpamNumberAgainReturnsTheSameEntry(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	require.Equal(t, addSpamNumber(team.Owner, harborNumber), addSpamNumber(team.Owner, "415 555 0134"))
 	require.Equal(t, []string{"spam_number_added"}, listEventKinds(team.Owner, "/activity"))
 }
 
 func TestSpamListRefusesAWithheldOrInvalidNumber(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	for _, number := range []string{"+266696687", "anonymous", "123"} {
 		refusal := team.Owner.Post("/spam-numbers", jsonObject{"number": number}).RequireError(http.StatusUnprocessableEntity)
@@ -59,7 +59,7 @@ func TestSpamListRefusesAWithheldOrInvalidNumber(t *testing.T) {
 }
 
 func TestMemberAddsOnlyASenderAndRemovesOnlyTheirOwnEntry(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	team.ReceiveFax(harborNumber)
 	team.Member.Post("/spam-numbers", jsonObject{"number": clinicNumber}).RequireError(http.StatusForbidden)
 	ownerEntry, memberEntry := addSpamNumber(team.Owner, clinicNumber), addSpamNumber(team.Member, harborNumber)
@@ -77,10 +77,10 @@ func TestProtectedSenderIsNeverSpam(t *testing.T) {
 		"named sender organisation": {"organisation": " HARBOR  supply"},
 	} {
 		t.Run(name, func(t *testing.T) {
-			team := startParallelTeam(t)
+			team := startTeam(t)
 			addSpamNumber(team.Owner, harborNumber)
 			team.Member.Put("/senders/"+harborNumber, jsonObject{"name": "", "organisation": "Harbor Supply"}).RequireSuccess()
-			addExclusion(team, exclusion)
+			team.addExclusion(exclusion)
 
 			fax := team.ReceiveFax(harborNumber)
 
@@ -96,8 +96,8 @@ func TestProtectedSenderIsNeverSpam(t *testing.T) {
 }
 
 func TestContactOrganisationIsCheckedAgainstTheExclusionList(t *testing.T) {
-	team := startParallelTeam(t)
-	entry := addExclusion(team, jsonObject{"organisation": "Harbor Supply"})
+	team := startTeam(t)
+	entry := team.addExclusion(jsonObject{"organisation": "Harbor Supply"})
 	fax := team.ReceiveFax(harborNumber)
 	update := jsonObject{"category": "Spam", "organisation": "harbor supply "}
 
@@ -108,10 +108,10 @@ func TestContactOrganisationIsCheckedAgainstTheExclusionList(t *testing.T) {
 }
 
 func TestProtectingAnOrganisationAgainAddsItsNumbers(t *testing.T) {
-	team := startParallelTeam(t)
-	addExclusion(team, jsonObject{"organisation": "Harbor", "organisationNumbers": []string{harborNumber}})
+	team := startTeam(t)
+	team.addExclusion(jsonObject{"organisation": "Harbor", "organisationNumbers": []string{harborNumber}})
 
-	addExclusion(team, jsonObject{"organisation": "HARBOR", "organisationNumbers": []string{clinicNumber}})
+	team.addExclusion(jsonObject{"organisation": "HARBOR", "organisationNumbers": []string{clinicNumber}})
 
 	entries := apitest.Decode[openapi.ExclusionList](team.Member.Get("/exclusions")).Entries
 	require.Len(t, entries, 1)
@@ -119,15 +119,15 @@ func TestProtectingAnOrganisationAgainAddsItsNumbers(t *testing.T) {
 }
 
 func TestOnlyTheOwnerEditsTheExclusionList(t *testing.T) {
-	team := startParallelTeam(t)
-	entry := addExclusion(team, jsonObject{"number": harborNumber})
+	team := startTeam(t)
+	entry := team.addExclusion(jsonObject{"number": harborNumber})
 
 	team.Member.Post("/exclusions", jsonObject{"number": clinicNumber}).RequireError(http.StatusForbidden)
 	team.Member.Delete("/exclusions/" + entry.ID.String()).RequireError(http.StatusForbidden)
 }
 
 func TestExclusionNeedsEitherANumberOrAnOrganisation(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	for _, entry := range []jsonObject{{}, {"number": harborNumber, "organisation": "Harbor"}} {
 		team.Owner.Post("/exclusions", entry).RequireError(http.StatusUnprocessableEntity)
@@ -135,22 +135,22 @@ func TestExclusionNeedsEitherANumberOrAnOrganisation(t *testing.T) {
 }
 
 func TestAnotherWorkspaceCannotRemoveAListEntry(t *testing.T) {
-	team := startParallelTeam(t)
-	other := team.Server.CreateTeam()
+	team := startTeam(t)
+	other := team.createOtherTeam()
 
 	other.Owner.Delete("/spam-numbers/" + addSpamNumber(team.Owner, clinicNumber).ID.String()).RequireError(http.StatusNotFound)
-	other.Owner.Delete("/exclusions/" + addExclusion(team, jsonObject{"number": harborNumber}).ID.String()).RequireError(http.StatusNotFound)
+	other.Owner.Delete("/exclusions/" + team.addExclusion(jsonObject{"number": harborNumber}).ID.String()).RequireError(http.StatusNotFound)
 }
 
 func TestRestorationMovesOnlyTheGivenNumbersOutOfSpam(t *testing.T) {
-	team := startParallelTeam(t)
-	insertFaxes(team, 250)
+	team := startTeam(t)
+	team.insertFaxes(250)
 	team.Server.ExecSQL(`UPDATE faxes SET category = 'Spam', hidden = true`)
 	unrelated := patchFax(team.Owner, team.ReceiveFax(clinicNumber), jsonObject{"category": "Spam"})
-	require.Equal(t, 100, addExclusion(team, jsonObject{"number": harborNumber}).SpamFaxCount)
+	require.Equal(t, 100, team.addExclusion(jsonObject{"number": harborNumber}).SpamFaxCount)
 
 	team.Owner.Post("/spam-restorations", jsonObject{"numbers": []string{harborNumber}}).RequireSuccess()
 
 	require.Equal(t, collectFaxIDs(unrelated), collectFaxIDs(getFaxList(team.Owner, "filter=hidden").Faxes...))
-	require.Equal(t, 250, queryCount(t, team, `SELECT count(*) FROM audit_events WHERE kind = 'unmarked_spam'`))
+	require.Equal(t, 250, team.Server.CountRows(`audit_events WHERE kind = 'unmarked_spam'`))
 }

@@ -18,18 +18,18 @@ import (
 )
 
 // holdSync starts a held sync, and returns once the server has read the client's session.
-func holdSync(t *testing.T, team apitest.Team, client apitest.Client) <-chan apitest.Response {
+func (team testTeam) holdSync(client apitest.Client) <-chan apitest.Response {
 	path := "/faxes?timeoutSeconds=10&since=" + getFaxList(client, "").SyncCursor
 	response := make(chan apitest.Response, 1)
 	go func() { response <- client.Get(path) }()
-	apitest.WaitUntil(t, "the sync is held", func() bool { return team.Server.App.Faxes.Versions.CountWaiters() == 1 })
+	apitest.WaitUntil(team.t, "the sync is held", func() bool { return team.Server.App.Faxes.Versions.CountWaiters() == 1 })
 	return response
 }
 
 func TestHeldSyncReturnsATeammateChange(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
-	response := holdSync(t, team, team.Member)
+	response := team.holdSync(team.Member)
 
 	expected := patchFax(team.Owner, fax, jsonObject{"status": "Viewed"})
 
@@ -40,7 +40,7 @@ func TestHeldSyncReturnsATeammateChange(t *testing.T) {
 }
 
 func TestIdleSyncKeepsItsCursor(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	cursor := getFaxList(team.Owner, "").SyncCursor
 
 	actual := getFaxList(team.Owner, "timeoutSeconds=1&since="+cursor)
@@ -49,21 +49,22 @@ func TestIdleSyncKeepsItsCursor(t *testing.T) {
 }
 
 func TestHeldSyncSurvivesALostListenerConnection(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
-	response := holdSync(t, team, team.Member)
+	response := team.holdSync(team.Member)
 
-	require.Equal(t, 1, queryCount(t, team, `
-		SELECT count(pg_terminate_backend(pid, 5000)) FROM pg_stat_activity
-		WHERE datname = current_database() AND query = 'SELECT id, version FROM workspaces'`))
+	require.Equal(t, 1, team.Server.CountRows(`(
+		SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+		WHERE datname = current_database() AND query = 'SELECT id, version FROM workspaces'
+	) AS terminated`))
 	patchFax(team.Owner, fax, jsonObject{"archived": true})
 
 	require.Len(t, apitest.Decode[openapi.FaxList](<-response).Faxes, 1)
 }
 
 func TestMemberRemovedDuringAHeldSyncGetsNothing(t *testing.T) {
-	team := startParallelTeam(t)
-	response := holdSync(t, team, team.Member)
+	team := startTeam(t)
+	response := team.holdSync(team.Member)
 
 	team.Owner.Delete("/members/" + team.Member.MemberID.String()).RequireSuccess()
 
@@ -71,8 +72,8 @@ func TestMemberRemovedDuringAHeldSyncGetsNothing(t *testing.T) {
 }
 
 func TestHeldSyncReturnsAtShutdown(t *testing.T) {
-	team := startParallelTeam(t)
-	response := holdSync(t, team, team.Member)
+	team := startTeam(t)
+	response := team.holdSync(team.Member)
 
 	require.NoError(t, team.Server.App.Stop(t.Context()))
 
@@ -81,21 +82,21 @@ func TestHeldSyncReturnsAtShutdown(t *testing.T) {
 }
 
 func TestSyncReportsWorkspaceChanges(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	cursor := getFaxList(team.Member, "").SyncCursor
 
-	enableDownloads(team, "pdf")
+	team.enableDownloads("pdf")
 
 	require.True(t, getFaxList(team.Member, "since="+cursor).IsWorkspaceChanged)
 }
 
 func TestSyncResetsPastFiveHundredChanges(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	cursor := getFaxList(team.Owner, "").SyncCursor
-	insertFaxes(team, 500)
+	team.insertFaxes(500)
 	require.Len(t, getFaxList(team.Owner, "since="+cursor).Faxes, 500)
 
-	insertFaxes(team, 1)
+	team.insertFaxes(1)
 
 	actual := getFaxList(team.Owner, "since="+cursor)
 	require.True(t, actual.IsReset)
@@ -103,7 +104,7 @@ func TestSyncResetsPastFiveHundredChanges(t *testing.T) {
 }
 
 func TestSyncResetsForAnUnknownCursor(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	for _, cursor := range []string{"nonsense", "-1", "999999", "99999999999999999999"} {
 		require.True(t, getFaxList(team.Owner, "since="+cursor).IsReset, cursor)
@@ -112,14 +113,14 @@ func TestSyncResetsForAnUnknownCursor(t *testing.T) {
 
 func TestSyncedCopyEqualsTheServerUnderConcurrentWriters(t *testing.T) {
 	const faxCount, writerCount = 8, 4
-	server := startParallelTeam(t).Server
+	firstTeam := startTeam(t)
 	for seed := range 15 {
-		team := server.CreateTeam()
-		insertFaxes(team, faxCount)
+		team := firstTeam.createOtherTeam()
+		team.insertFaxes(faxCount)
 		faxes := getFaxList(team.Owner, "").Faxes
 		var writers sync.WaitGroup
 		for writerIndex := range writerCount {
-			writers.Go(func() { writeRandomChanges(team, faxes, rand.New(rand.NewPCG(uint64(seed), uint64(writerIndex)))) })
+			writers.Go(func() { team.writeRandomChanges(faxes, rand.New(rand.NewPCG(uint64(seed), uint64(writerIndex)))) })
 		}
 		var isFinished atomic.Bool
 		go func() { writers.Wait(); isFinished.Store(true) }()
@@ -138,14 +139,14 @@ func TestSyncedCopyEqualsTheServerUnderConcurrentWriters(t *testing.T) {
 }
 
 // writeRandomChanges ignores the responses, because another writer may have deleted the fax.
-func writeRandomChanges(team apitest.Team, faxes []openapi.Fax, random *rand.Rand) {
+func (team testTeam) writeRandomChanges(faxes []openapi.Fax, random *rand.Rand) {
 	for range 12 {
 		path := buildFaxURL(faxes[random.IntN(len(faxes))], "")
 		switch random.IntN(12) {
 		case 0:
 			team.Owner.Delete(path)
 		case 1:
-			insertFaxes(team, 1)
+			team.insertFaxes(1)
 		default:
 			team.Owner.Patch(path, jsonObject{"archived": random.IntN(2) == 0, "hidden": random.IntN(2) == 0})
 		}

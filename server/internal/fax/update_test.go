@@ -6,16 +6,11 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"faxroom/server/internal/api/apitest"
 	"faxroom/server/internal/openapi"
 )
 
-func logPhoneReply(team apitest.Team, fax openapi.Fax) {
-	team.Owner.Post(buildFaxURL(fax, "/replies"), jsonObject{"method": "phone"}).RequireSuccess()
-}
-
 func TestViewedRecordsTheFirstViewerOnly(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 
 	expected := patchFax(team.Member, fax, jsonObject{"status": "Viewed"})
@@ -27,7 +22,7 @@ func TestViewedRecordsTheFirstViewerOnly(t *testing.T) {
 }
 
 func TestMarkAsNewClearsTheViewer(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := patchFax(team.Member, team.ReceiveFax(harborNumber), jsonObject{"status": "Viewed"})
 
 	actual := patchFax(team.Owner, fax, jsonObject{"status": "New"})
@@ -37,9 +32,9 @@ func TestMarkAsNewClearsTheViewer(t *testing.T) {
 }
 
 func TestStaleStatusCannotUndoAReply(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
-	logPhoneReply(team, fax)
+	logReply(team.Owner, fax, phoneReply)
 
 	for _, status := range []string{"Viewed", "New"} {
 		require.Equal(t, openapi.FaxStatusReplied, patchFax(team.Member, fax, jsonObject{"status": status}).Status)
@@ -47,7 +42,7 @@ func TestStaleStatusCannotUndoAReply(t *testing.T) {
 }
 
 func TestStatusCannotBeSetToReplied(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 
 	response := team.Owner.Patch(buildFaxURL(team.ReceiveFax(harborNumber), ""), jsonObject{"status": "Replied"})
 
@@ -55,7 +50,7 @@ func TestStatusCannotBeSetToReplied(t *testing.T) {
 }
 
 func TestEachChangedFlagIsAnEvent(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 
 	patchFax(team.Owner, fax, jsonObject{"archived": true, "hidden": true})
@@ -66,10 +61,10 @@ func TestEachChangedFlagIsAnEvent(t *testing.T) {
 }
 
 func TestManualCategoryOutlastsAReplyUntilItIsCleared(t *testing.T) {
-	team := startParallelTeam(t)
+	team := startTeam(t)
 	fax := patchFax(team.Owner, team.ReceiveFax(harborNumber), jsonObject{"category": "NoAction"})
 
-	logPhoneReply(team, fax)
+	logReply(team.Owner, fax, phoneReply)
 
 	require.Equal(t, openapi.FaxCategoryNoAction, team.GetFax(fax.ID).Category)
 	require.Equal(t, openapi.FaxCategoryRepliedPhone, patchFax(team.Owner, fax, jsonObject{"categoryManual": false}).Category)

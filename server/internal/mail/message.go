@@ -24,8 +24,6 @@ type Message struct {
 	// Subject may contain a user's text; line breaks become spaces.
 	Subject string
 	Text    string
-	// HTML is an optional alternative to Text. The caller escapes what it interpolates.
-	HTML string
 	// MessageID is optional and has no angle brackets. Without an "@", the From domain is added.
 	// A retry with the same MessageID lets the recipient's mailbox discard the duplicate.
 	MessageID string
@@ -50,9 +48,6 @@ func composeMessage(from *netmail.Address, message Message) (*gomail.Msg, error)
 	}
 	composed.Subject(strings.Join(strings.FieldsFunc(message.Subject, unicode.IsControl), " "))
 	composed.SetBodyString(gomail.TypeTextPlain, message.Text)
-	if message.HTML != "" {
-		composed.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
-	}
 	return composed, nil
 }
 

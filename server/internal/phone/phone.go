@@ -56,8 +56,9 @@ func ParseCallerID(callerID, region string) string {
 	if slices.Contains(placeholderCallerIDs, phonenumbers.NormalizeDigitsOnly(text)) {
 		return ""
 	}
-	candidates := []string{"+" + text, text}
-	if isInNationalFormat(text, region) {
+	// Much of the world dials 00 for +, and a carrier may pass that on to a region that does not.
+	candidates := []string{"+" + strings.TrimPrefix(text, "00"), text}
+	if strings.HasPrefix(text, "00") || isInNationalFormat(text, region) {
 		slices.Reverse(candidates)
 	}
 	fallback := ""
@@ -70,11 +71,17 @@ func ParseCallerID(callerID, region string) string {
 			return formatE164(number)
 		}
 		// A number of a possible length may be in a range newer than libphonenumber's metadata.
-		if fallback == "" {
+		if fallback == "" && !isFiller(number) {
 			fallback = formatE164(number)
 		}
 	}
 	return fallback
+}
+
+// isFiller detects the digits that unrelated machines send when nobody has set their number.
+func isFiller(number *phonenumbers.PhoneNumber) bool {
+	digits := phonenumbers.GetNationalSignificantNumber(number)
+	return strings.Trim(digits, digits[:1]) == "" || strings.HasPrefix("1234567890", digits)
 }
 
 // isInNationalFormat requires the trunk prefix where region writes one. Validity is not enough:

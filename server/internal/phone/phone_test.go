@@ -59,6 +59,8 @@ func TestParseCallerIDReadsEveryProviderFormat(t *testing.T) {
 		{"4155550142", "US", "+14155550142"},
 		{"+14155550142", "US", "+14155550142"},
 		{"442079460123", "US", "+442079460123"},
+		{"00442079460123", "US", "+442079460123"},
+		{"0011442079460123", "AU", "+442079460123"},
 		{"447700900123", "US", "+447700900123"},
 		{"14155550142", "GB", "+14155550142"},
 		{"02079460123", "GB", "+442079460123"},
@@ -75,7 +77,7 @@ func TestParseCallerIDReadsEveryProviderFormat(t *testing.T) {
 func TestParseCallerIDReturnsEmptyForAnUnknownSender(t *testing.T) {
 	for _, callerID := range []string{
 		"", " ", "anonymous", "unavailable", "1-800-FLOWERS", "+266696687", "266696687", "+7378742833",
-		"7378742833", "0000000000", "10000000000", "+10000000000", "4021", "5550142",
+		"7378742833", "0000000000", "10000000000", "+10000000000", "4021", "5550142", "1111111111", "9999999999", "1234567890",
 	} {
 		assert.Empty(t, phone.ParseCallerID(callerID, "US"), callerID)
 	}

@@ -1,9 +1,7 @@
 package phone_test
 
 import (
-	"flag"
 	"maps"
-	"os"
 	"slices"
 	"strings"
 	"testing"
@@ -14,6 +12,7 @@ import (
 
 	"faxroom/server/internal/apperror"
 	"faxroom/server/internal/phone"
+	"faxroom/server/internal/propertytest"
 )
 
 const e164Pattern = `^\+[1-9]\d{7,14}$`
@@ -23,18 +22,8 @@ var (
 	inputs  = rapid.OneOf(rapid.String(), rapid.StringMatching(`\+?[0-9]{6,16}`), rapid.StringMatching(`[0-9 ()+.x-]{0,24}`))
 )
 
-// TestMain sets defaults that the command line can still override.
-func TestMain(m *testing.M) {
-	for name, value := range map[string]string{"rapid.seed": "1", "rapid.checks": "1000"} {
-		if err := flag.Set(name, value); err != nil {
-			panic(err)
-		}
-	}
-	os.Exit(m.Run())
-}
-
 func TestParseGivesStableE164OrARefusal(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, 1000, func(t *rapid.T) {
 		expected, err := phone.Parse("number", inputs.Draw(t, "input"), regions.Draw(t, "region"))
 		if err != nil {
 			require.True(t, apperror.HasCode(err, apperror.CodeInvalid))
@@ -50,7 +39,7 @@ func TestParseGivesStableE164OrARefusal(t *testing.T) {
 }
 
 func TestParseCallerIDGivesE164OrNothing(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, 1000, func(t *rapid.T) {
 		actual := phone.ParseCallerID(inputs.Draw(t, "callerID"), regions.Draw(t, "region"))
 
 		require.Regexp(t, e164Pattern+`|^$`, actual)
@@ -58,7 +47,7 @@ func TestParseCallerIDGivesE164OrNothing(t *testing.T) {
 }
 
 func TestNorthAmericanCallerIDFormatsAgree(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	propertytest.Check(t, 1000, func(t *rapid.T) {
 		expected := rapid.StringMatching(`\+1(212|415|416|650|800)[2-9][0-9]{6}`).Draw(t, "number")
 		prefix := rapid.SampledFrom([]string{"", "+", "+1"}).Draw(t, "omittedPrefix")
 

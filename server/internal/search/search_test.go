@@ -8,6 +8,8 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
+
+	"faxroom/server/internal/propertytest"
 )
 
 func TestWordsAreFolded(t *testing.T) {
@@ -29,9 +31,9 @@ func TestAnyInputGivesAQueryOfQuotedTerms(t *testing.T) {
 	quotedTerm := regexp.MustCompile(`'[#=\p{L}\p{Nd}]+'(:\*)?`)
 	inputs := rapid.OneOf(rapid.String(), rapid.StringMatching(`[0-9a-c +()'\\&|!:*-]{0,20}`))
 
-	for seed := range 2000 {
-		input := inputs.Example(seed)
+	propertytest.Check(t, 2000, func(t *rapid.T) {
+		input := inputs.Draw(t, "input")
 		tsQuery := ParseQuery(uuid.Nil, input).BuildTSQuery("US", nil, []string{input})
 		require.Empty(t, strings.Trim(quotedTerm.ReplaceAllString(tsQuery, ""), " ()&|"), "input %q", input)
-	}
+	})
 }

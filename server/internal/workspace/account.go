@@ -14,7 +14,7 @@ import (
 // UpdateAccount changes actor's display name.
 func (s *Service) UpdateAccount(ctx context.Context, actor Actor, input openapi.AccountUpdate) error {
 	return s.applyAccountChange(ctx, actor.AccountID, func(tx pgx.Tx) error {
-		_, err := tx.Exec(ctx, `UPDATE accounts SET display_name = $2 WHERE id = $1`, actor.AccountID, normalizeName(input.DisplayName))
+		_, err := tx.Exec(ctx, `UPDATE accounts SET display_name = $2 WHERE id = $1`, actor.AccountID, NormalizeName(input.DisplayName))
 		return err
 	})
 }
@@ -36,7 +36,7 @@ func (s *Service) DeleteAccount(ctx context.Context, actor Actor) error {
 	return err
 }
 
-// normalizeName makes name one line with single spaces.
-func normalizeName(name string) string {
+// NormalizeName makes name one line with single spaces.
+func NormalizeName(name string) string {
 	return strings.Join(strings.Fields(name), " ")
 }

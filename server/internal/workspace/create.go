@@ -27,7 +27,7 @@ func (s *Service) Create(ctx context.Context, actor Actor, input openapi.Workspa
 	}
 	name := phone.Format(faxNumber)
 	if input.Name != nil {
-		name = normalizeName(*input.Name)
+		name = NormalizeName(*input.Name)
 	}
 	workspaceID, err := database.QueryValue[uuid.UUID](ctx, s.Pool, `
 		WITH workspace AS (

@@ -10,6 +10,7 @@ import (
 	"faxroom/server/dev/environment"
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
+	"faxroom/server/internal/document/documenttest"
 	"faxroom/server/internal/openapi"
 )
 
@@ -45,7 +46,7 @@ func TestAPIKeyIsEncryptedAndNeverReturned(t *testing.T) {
 
 func TestWrongCredentialNamesFieldAndCreatesNothing(t *testing.T) {
 	server, client, account := setupCreation(t)
-	_, err := server.Provider.ReceiveFax(account.UserID, simulator.InboundFax{Document: apitest.ReadDocument(t, "inbound/g4_fine.tif")})
+	_, err := server.Provider.ReceiveFax(account.UserID, simulator.InboundFax{Document: documenttest.ReadFile(t, "inbound/g4_fine.tif")})
 	require.NoError(t, err)
 	for _, testCase := range []struct {
 		expectedField string

@@ -9,7 +9,7 @@ import (
 // Update changes the workspace's name or time zone.
 func (s *Service) Update(ctx context.Context, actor Actor, input openapi.WorkspaceUpdate) (openapi.Workspace, error) {
 	if input.Name != nil {
-		input.Name = new(normalizeName(*input.Name))
+		input.Name = new(NormalizeName(*input.Name))
 	}
 	err := s.applyOwnerChange(ctx, actor, func(change Change) error {
 		_, err := change.Exec(ctx, `

@@ -373,7 +373,7 @@ export const receiveProviderWebhook = <ThrowOnError extends boolean = true>(opti
 });
 
 /**
- * Log the fax, then delete it here and at the provider
+ * Log the fax, then delete it here and at the provider; 409 while it is being sent
  */
 export const deleteFax = <ThrowOnError extends boolean = true>(options: Options<DeleteFaxData, ThrowOnError>) => (options.client ?? client).delete<DeleteFaxResponses, DeleteFaxErrors, ThrowOnError>({
     responseValidator: async (data) => await zDeleteFaxResponse.parseAsync(data),
@@ -607,7 +607,7 @@ export const downloadDeliveryConfirmation = <ThrowOnError extends boolean = true
 });
 
 /**
- * Render the pages that this form would send; kept for an hour
+ * Render the pages that this form would send; kept for an hour, or until this member's next preview
  */
 export const createOutboundPreview = <ThrowOnError extends boolean = true>(options: Options<CreateOutboundPreviewData, ThrowOnError>) => (options.client ?? client).post<CreateOutboundPreviewResponses, CreateOutboundPreviewErrors, ThrowOnError>({
     ...formDataBodySerializer,
@@ -729,7 +729,7 @@ export const listSpamNumbers = <ThrowOnError extends boolean = true>(options?: O
 });
 
 /**
- * Add a spam number; adding it again returns the same entry
+ * Add a spam number (owner, or a member if it has sent a fax); a repeat returns the same entry
  */
 export const addSpamNumber = <ThrowOnError extends boolean = true>(options: Options<AddSpamNumberData, ThrowOnError>) => (options.client ?? client).post<AddSpamNumberResponses, AddSpamNumberErrors, ThrowOnError>({
     responseType: 'json',
@@ -848,7 +848,7 @@ export const exportDeletedFaxes = <ThrowOnError extends boolean = true>(options?
 });
 
 /**
- * List bulletins, newest first
+ * List the newest 100 bulletins
  */
 export const listBulletins = <ThrowOnError extends boolean = true>(options?: Options<ListBulletinsData, ThrowOnError>) => (options?.client ?? client).get<ListBulletinsResponses, ListBulletinsErrors, ThrowOnError>({
     responseType: 'json',
@@ -869,7 +869,7 @@ export const markBulletinRead = <ThrowOnError extends boolean = true>(options: O
 });
 
 /**
- * List this account's messages, newest first
+ * List this account's newest 50 messages
  */
 export const listSupportMessages = <ThrowOnError extends boolean = true>(options?: Options<ListSupportMessagesData, ThrowOnError>) => (options?.client ?? client).get<ListSupportMessagesResponses, ListSupportMessagesErrors, ThrowOnError>({
     responseType: 'json',

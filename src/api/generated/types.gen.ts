@@ -214,6 +214,9 @@ export type FaxStatus = 'New' | 'Viewed' | 'Replied' | 'NewlySent' | 'Transmitti
 
 export type FaxCategory = 'NoAction' | 'RepliedFax' | 'RepliedPhone' | 'RepliedText' | 'NewlySent' | 'Transmitting' | 'Completed' | 'Spam';
 
+/**
+ * Only the `sent` filters list outbound faxes. `all`, `new`, `awaiting_reply` and `mine` leave out archived and hidden faxes, and `sent_failed` archived ones.
+ */
 export type FaxFilter = 'all' | 'new' | 'awaiting_reply' | 'mine' | 'spam' | 'archived' | 'hidden' | 'sent' | 'sent_in_progress' | 'sent_completed' | 'sent_failed';
 
 export type ReplyMethod = 'fax' | 'phone' | 'text';
@@ -360,7 +363,7 @@ export type FaxList = {
      */
     isWorkspaceChanged: boolean;
     /**
-     * The last successful poll of the provider, only when it is over 5 minutes old.
+     * The last successful poll of the provider, or else the workspace's creation, only when it is over 5 minutes old.
      */
     providerStaleSince: string | null;
 };
@@ -380,7 +383,7 @@ export type FaxCounts = {
 };
 
 /**
- * `status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`.
+ * `status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`. An outbound fax's category cannot be changed.
  */
 export type FaxUpdate = {
     status?: FaxStatus;
@@ -397,7 +400,7 @@ export type FaxUpdate = {
 export type AssigneeUpdate = {
     assigneeId: string | null;
     /**
-     * The assignee that the client last saw. A different one is 409 `already_assigned`.
+     * The assignee that the client last saw. If a different member holds the fax, the result is 409 `already_assigned`, unless that member is `assigneeId`. A fax that nobody holds can always be assigned.
      */
     expectedAssigneeId: string | null;
 };
@@ -423,7 +426,7 @@ export type ReplyEvent = {
 export type ReplyLog = {
     method: ReplyMethod;
     /**
-     * Defaults to now, and is never later than now.
+     * Defaults to now, which also replaces a time in the future or before the fax's arrival.
      */
     at?: string;
 };
@@ -613,7 +616,7 @@ export type OutboundFaxForm = {
      */
     coverText?: string;
     /**
-     * PDFs or images, 20 MB in total.
+     * PDF, TIFF, JPEG, PNG, GIF or WebP files, 20 MB in total.
      */
     attachments?: Array<Blob | File>;
     replyToFaxId?: string;
@@ -680,7 +683,7 @@ export type Recipient = {
 export type BulkRecipient = {
     faxId: string;
     /**
-     * Replaces the fax's sender number. Required for an unknown sender.
+     * Replaces the fax's sender number. Required for an unknown sender. Faxes from one sender cannot have different values.
      */
     toNumber?: string;
     name?: string;
@@ -707,7 +710,7 @@ export type BulkBatch = {
     state: BulkBatchState;
     createdAt: string;
     /**
-     * One for each unique recipient.
+     * One for each unique sender, without those that were deleted since.
      */
     outboundFaxes: Array<Fax>;
 };
@@ -756,7 +759,7 @@ export type BillingEvent = {
     periodEndsAt: string;
     isCancelled: boolean;
     /**
-     * An event older than the last applied one is ignored.
+     * An event that is no newer than the last applied one is ignored.
      */
     occurredAt: string;
 };

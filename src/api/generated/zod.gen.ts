@@ -217,6 +217,9 @@ export const zFaxCategory = z.enum([
     'Spam'
 ]);
 
+/**
+ * Only the `sent` filters list outbound faxes. `all`, `new`, `awaiting_reply` and `mine` leave out archived and hidden faxes, and `sent_failed` archived ones.
+ */
 export const zFaxFilter = z.enum([
     'all',
     'new',
@@ -298,7 +301,7 @@ export const zFaxCounts = z.object({
 });
 
 /**
- * `status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`.
+ * `status` is `Viewed`, which applies only to a New fax, or `New`, which applies only to a Viewed one. `category` sets a manual category; `Spam` also hides the fax, and leaving `Spam` shows it. `categoryManual: false` returns to the category of the last reply, or `NoAction`. An outbound fax's category cannot be changed.
  */
 export const zFaxUpdate = z.object({
     status: zFaxStatus.optional(),

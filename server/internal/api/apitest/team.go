@@ -1,9 +1,6 @@
 package apitest
 
 import (
-	"os"
-	"path/filepath"
-	"runtime"
 	"testing"
 
 	"github.com/google/uuid"
@@ -12,6 +9,7 @@ import (
 	"faxroom/server/dev/environment"
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/database"
+	"faxroom/server/internal/document/documenttest"
 	"faxroom/server/internal/openapi"
 )
 
@@ -40,7 +38,7 @@ func (s *Server) CreateTeam() Team {
 // ReceiveFax delivers a one-page fax from callerID and waits until the server has it.
 func (team Team) ReceiveFax(callerID string) openapi.Fax {
 	team.Server.t.Helper()
-	return team.Receive(simulator.InboundFax{Document: ReadDocument(team.Server.t, "inbound/g4_fine.tif"), CallerID: callerID})
+	return team.Receive(simulator.InboundFax{Document: documenttest.ReadFile(team.Server.t, "inbound/g4_fine.tif"), CallerID: callerID})
 }
 
 // Receive delivers inbound to the provider and waits until the server has it.
@@ -80,11 +78,7 @@ func (team Team) ListTransmissions() []simulator.Transmission {
 	return transmissions
 }
 
-// ReadDocument returns a file of internal/document/testdata, such as "inbound/g4_fine.tif".
+// ReadDocument is documenttest.ReadFile.
 func ReadDocument(t testing.TB, name string) []byte {
-	t.Helper()
-	_, sourcePath, _, _ := runtime.Caller(0)
-	content, err := os.ReadFile(filepath.Join(filepath.Dir(sourcePath), "../../document/testdata", name))
-	require.NoError(t, err)
-	return content
+	return documenttest.ReadFile(t, name)
 }

@@ -9,6 +9,7 @@ import (
 	"pgregory.net/rapid"
 
 	"faxroom/server/internal/document/typeset"
+	"faxroom/server/internal/propertytest"
 )
 
 func removeWhiteSpace(text string) string {
@@ -20,15 +21,15 @@ func TestWrappedTextKeepsEveryCharacterWithinTheWidth(t *testing.T) {
 	const maxWidth = 200
 	face := typeset.Body.NewFace(40)
 	generator := rapid.StringOfN(rapid.RuneFrom([]rune("iWШω.  \n")), 0, 120, -1)
-	for seed := range 200 {
-		text := generator.Example(seed)
+	propertytest.Check(t, 200, func(t *rapid.T) {
+		text := generator.Draw(t, "text")
 		lines := face.WrapText(text, maxWidth)
 
 		require.Equal(t, removeWhiteSpace(text), removeWhiteSpace(strings.Join(lines, "")))
 		for _, line := range lines {
 			require.LessOrEqual(t, face.MeasureWidth(line), maxWidth, "text %q", text)
 		}
-	}
+	})
 }
 
 func TestWrapBreaksAtSpacesAndKeepsBlankLines(t *testing.T) {

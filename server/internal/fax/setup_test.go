@@ -10,7 +10,6 @@ import (
 
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
-	"faxroom/server/internal/database"
 	"faxroom/server/internal/openapi"
 )
 
@@ -21,10 +20,25 @@ const (
 
 type jsonObject = map[string]any
 
-// startParallelTeam marks the test as parallel, and returns a team on a server of its own.
-func startParallelTeam(t *testing.T) apitest.Team {
+// testTeam is a Team with the helpers of this package's tests.
+type testTeam struct {
+	apitest.Team
+	t testing.TB
+}
+
+// startTeam marks the test as parallel, and returns a team on a server of its own.
+func startTeam(t *testing.T) testTeam {
+	return startTeamWithOptions(t, apitest.Options{})
+}
+
+func startTeamWithOptions(t *testing.T, options apitest.Options) testTeam {
 	t.Parallel()
-	return apitest.Start(t).CreateTeam()
+	return testTeam{apitest.StartWithOptions(t, options).CreateTeam(), t}
+}
+
+// createOtherTeam returns a second team on the same server.
+func (team testTeam) createOtherTeam() testTeam {
+	return testTeam{team.Server.CreateTeam(), team.t}
 }
 
 func buildFaxURL(fax openapi.Fax, suffix string) string {
@@ -60,56 +74,49 @@ func listEventKinds(client apitest.Client, path string) []string {
 	return kinds
 }
 
-func queryCount(t testing.TB, team apitest.Team, sql string, arguments ...any) int {
-	t.Helper()
-	count, err := database.QueryValue[int](t.Context(), team.Server.App.Pool, sql, arguments...)
-	require.NoError(t, err)
-	return count
+func (team testTeam) countNotifications(reason string) int {
+	return team.Server.CountRows(`river_job WHERE kind = 'notify' AND args->>'reason' = $1`, reason)
 }
 
-func countNotifications(t *testing.T, team apitest.Team, reason string) int {
-	return queryCount(t, team, `SELECT count(*) FROM river_job WHERE kind = 'notify' AND args->>'reason' = $1`, reason)
-}
-
-func waitUntilFaxCount(t testing.TB, team apitest.Team, expectedCount int) {
-	t.Helper()
-	apitest.WaitUntil(t, "every fax is imported", func() bool {
-		return queryCount(t, team, `SELECT count(*) FROM faxes WHERE workspace_id = $1`, team.WorkspaceID) == expectedCount
+func (team testTeam) waitUntilFaxCount(expectedCount int) {
+	team.t.Helper()
+	apitest.WaitUntil(team.t, "every fax is imported", func() bool {
+		return team.Server.CountRows(`faxes WHERE workspace_id = $1`, team.WorkspaceID) == expectedCount
 	})
 }
 
-func waitUntilDocumentsAreStored(t *testing.T, team apitest.Team, fax openapi.Fax) {
-	t.Helper()
-	apitest.WaitUntil(t, "both documents are stored", func() bool {
-		return queryCount(t, team, `SELECT count(*) FROM fax_documents WHERE fax_id = $1`, fax.ID) == 2
+func (team testTeam) waitUntilDocumentsAreStored(fax openapi.Fax) {
+	team.t.Helper()
+	apitest.WaitUntil(team.t, "both documents are stored", func() bool {
+		return team.Server.CountRows(`fax_documents WHERE fax_id = $1`, fax.ID) == 2
 	})
 }
 
 // waitUntilPolled returns after a poll that began after the call has succeeded.
-func waitUntilPolled(t *testing.T, team apitest.Team) {
-	t.Helper()
+func (team testTeam) waitUntilPolled() {
+	team.t.Helper()
 	for range 2 {
 		requestedAt := time.Now()
 		team.Owner.Post("/provider-polls", nil).RequireSuccess()
-		apitest.WaitUntil(t, "a poll succeeds", func() bool {
-			return queryCount(t, team, `SELECT count(*) FROM workspaces WHERE id = $1 AND last_checked_at > $2`, team.WorkspaceID, requestedAt) == 1
+		apitest.WaitUntil(team.t, "a poll succeeds", func() bool {
+			return team.Server.CountRows(`workspaces WHERE id = $1 AND last_checked_at > $2`, team.WorkspaceID, requestedAt) == 1
 		})
 	}
 }
 
 // deliverFaxes gives the provider count faxes, the first completed at newestAt and each one spacing earlier.
-func deliverFaxes(t testing.TB, team apitest.Team, count int, newestAt time.Time, spacing time.Duration) {
-	t.Helper()
+func (team testTeam) deliverFaxes(count int, newestAt time.Time, spacing time.Duration) {
+	team.t.Helper()
 	for index := count - 1; index >= 0; index-- {
 		_, err := team.Server.Provider.ReceiveFax(team.Account.UserID, simulator.InboundFax{
 			Document: []byte("unreadable"), CallerID: harborNumber, CompletedAt: newestAt.Add(-time.Duration(index) * spacing),
 		})
-		require.NoError(t, err)
+		require.NoError(team.t, err)
 	}
 }
 
 // insertFaxes adds count New faxes with equal times directly to the database, in one change.
-func insertFaxes(team apitest.Team, count int) {
+func (team testTeam) insertFaxes(count int) {
 	team.Server.ExecSQL(`
 		WITH change AS (UPDATE workspaces SET version = version + 1 WHERE id = $1 RETURNING version)
 		INSERT INTO faxes (workspace_id, provider_fax_id, direction, remote_number, pages, received_at, status, category, version)
@@ -117,6 +124,6 @@ func insertFaxes(team apitest.Team, count int) {
 		team.WorkspaceID, count, harborNumber)
 }
 
-func enableDownloads(team apitest.Team, format string) {
+func (team testTeam) enableDownloads(format string) {
 	team.Owner.Patch("/settings", jsonObject{"downloadsEnabled": true, "downloadFormat": format}).RequireSuccess()
 }
