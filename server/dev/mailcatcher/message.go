@@ -1,18 +1,16 @@
 package mailcatcher
 
 import (
-	"errors"
 	"fmt"
 	"io"
 	"mime"
-	"mime/multipart"
 	"mime/quotedprintable"
 	"net/mail"
 	"strings"
 	"time"
 )
 
-// Message is a decoded e-mail for one recipient. Its bodies have "\n" line endings.
+// Message is a decoded plain-text e-mail for one recipient. Its Text has "\n" line endings.
 type Message struct {
 	// To is the envelope recipient. From and ReplyTo are addresses without their display names.
 	To         string      `json:"to"`
@@ -21,7 +19,6 @@ type Message struct {
 	Subject    string      `json:"subject"`
 	MessageID  string      `json:"messageId"`
 	Text       string      `json:"text"`
-	HTML       string      `json:"html"`
 	Header     mail.Header `json:"header"`
 	ReceivedAt time.Time   `json:"receivedAt"`
 }
@@ -43,7 +40,7 @@ func decodeMessage(reader io.Reader) (Message, error) {
 		Header:     parsed.Header,
 		ReceivedAt: time.Now(),
 	}
-	if err := message.decodePart(parsed.Header, parsed.Body); err != nil {
+	if message.Text, err = decodeBody(parsed); err != nil {
 		return Message{}, fmt.Errorf("decode body: %w", err)
 	}
 	return message, nil
@@ -57,39 +54,11 @@ func getAddress(header mail.Header, name string) string {
 	return address.Address
 }
 
-func (m *Message) decodePart(header mail.Header, body io.Reader) error {
-	// A part without a valid Content-Type is plain text.
-	mediaType, parameters, _ := mime.ParseMediaType(header.Get("Content-Type"))
-	if strings.HasPrefix(mediaType, "multipart/") {
-		return m.decodeMultipart(multipart.NewReader(body, parameters["boundary"]))
-	}
-	if strings.EqualFold(header.Get("Content-Transfer-Encoding"), "quoted-printable") {
+func decodeBody(message *mail.Message) (string, error) {
+	body := message.Body
+	if strings.EqualFold(message.Header.Get("Content-Transfer-Encoding"), "quoted-printable") {
 		body = quotedprintable.NewReader(body)
 	}
 	content, err := io.ReadAll(body)
-	if err != nil {
-		return err
-	}
-	text := strings.TrimSuffix(strings.ReplaceAll(string(content), "\r\n", "\n"), "\n")
-	if mediaType == "text/html" {
-		m.HTML = text
-	} else {
-		m.Text = text
-	}
-	return nil
-}
-
-func (m *Message) decodeMultipart(parts *multipart.Reader) error {
-	for {
-		part, err := parts.NextRawPart()
-		if errors.Is(err, io.EOF) {
-			return nil
-		}
-		if err != nil {
-			return err
-		}
-		if err := m.decodePart(mail.Header(part.Header), part); err != nil {
-			return err
-		}
-	}
+	return strings.TrimSuffix(strings.ReplaceAll(string(content), "\r\n", "\n"), "\n"), err
 }

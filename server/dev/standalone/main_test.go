@@ -21,7 +21,7 @@ type printedAddresses struct {
 	SMTPAddress string `json:"smtpAddress"`
 }
 
-func start(t *testing.T) printedAddresses {
+func startStandalone(t *testing.T) printedAddresses {
 	ctx, cancel := context.WithCancel(t.Context())
 	reader, writer := io.Pipe()
 	result := make(chan error, 1)
@@ -39,7 +39,7 @@ func start(t *testing.T) printedAddresses {
 }
 
 func TestServesTheProviderAtThePrintedURL(t *testing.T) {
-	addresses := start(t)
+	addresses := startStandalone(t)
 	account := simulator.NewAccount("+14155550100")
 	require.NoError(t, simulator.Client{BaseURL: addresses.HTTPURL}.AddAccount(t.Context(), account))
 
@@ -49,7 +49,7 @@ func TestServesTheProviderAtThePrintedURL(t *testing.T) {
 }
 
 func TestListsCaughtMailOverHTTP(t *testing.T) {
-	addresses := start(t)
+	addresses := startStandalone(t)
 	require.NoError(t, smtp.SendMail(addresses.SMTPAddress, nil, "a@example.com", []string{"dana@example.com"}, []byte("Subject: Hello\r\n\r\nBody")))
 
 	response, err := http.Get(addresses.HTTPURL + "/control/mail?to=dana@example.com")

@@ -31,7 +31,7 @@ func parseExport(t *testing.T, response apitest.Response) [][]string {
 	return records
 }
 
-func TestActivityFilters(t *testing.T) {
+func TestActivityIsFilteredByGroupActorAndTime(t *testing.T) {
 	team := startTeam(t)
 	fax := team.ReceiveFax(harborNumber)
 	patchFax(team.Owner, fax, jsonObject{"status": "Viewed"})

@@ -12,7 +12,7 @@ import (
 	"faxroom/server/internal/openapi"
 )
 
-func TestFiltersAndCounts(t *testing.T) {
+func TestEachFilterListsAndCountsItsFaxes(t *testing.T) {
 	team := startTeam(t)
 	unread := team.ReceiveFax(harborNumber)
 	viewed := patchFax(team.Owner, team.ReceiveFax(harborNumber), jsonObject{"status": "Viewed"})

@@ -92,7 +92,7 @@ func TestFormatKeepsAnUnknownSenderEmpty(t *testing.T) {
 	assert.Empty(t, phone.Format(""))
 }
 
-func TestGetRegion(t *testing.T) {
+func TestRegionComesFromTheNumberOrElseItsCountryCode(t *testing.T) {
 	for number, expected := range map[string]string{
 		"+14155550100": "US", "+14165550100": "CA", "+442079460123": "GB", "+15555550100": "US", "": "ZZ",
 	} {
