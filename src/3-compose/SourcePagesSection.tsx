@@ -73,7 +73,7 @@ function SignedPages({
   return (
     <View>
       <SectionTitle title="Signed pages">
-        <Row $wrap>
+        <Row $gap={20} $wrap>
           <Button
             variant="text"
             label="Remove"
