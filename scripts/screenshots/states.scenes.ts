@@ -81,3 +81,24 @@ test('failure, deletion and offline', async ({ ownerApp: app, workspace }) => {
   await getSendCard(app, 'Waiting').waitFor();
   await captureScene(app, 'sent-offline');
 });
+
+test('prompts and pickers', async ({ ownerApp: app, workspace }) => {
+  await openFax(app, await workspace.deliverFax());
+  await app.getButton('Text').click();
+  await app.getButton('Yes, mark as replied').waitFor();
+  await captureScene(app, 'reply-prompt');
+  await app.getButton('Yes, mark as replied').click();
+  await app.getButton('Assign').click();
+  await app.page.getByRole('radio', { name: 'Dana Ortiz' }).click();
+  await app.getButton('Close').click();
+  await captureScene(app, 'inbox-assigned');
+  await app.openTab('Activity');
+  await app.getButton('Choose what to show').click();
+  await captureScene(app, 'activity-kinds');
+  await app.page.getByRole('radio', { name: /^Teamwork/ }).click();
+  await app.getText(/assigned a fax/).waitFor();
+  await app.openTab('Inbox');
+  await app.getButton('New fax').click();
+  await app.getButton(/^Country/).click();
+  await captureScene(app, 'compose-country', { hasKeyboard: true });
+});
