@@ -14,7 +14,6 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"faxroom/server/dev/simulator"
-	"faxroom/server/internal/api/apitest"
 	"faxroom/server/internal/database"
 	"faxroom/server/internal/document"
 	"faxroom/server/internal/document/documenttest"
@@ -77,7 +76,7 @@ func (r *faultRun) waitUntil(description string, isSatisfied func() bool) {
 
 // startReceive delivers a fax to the provider, and returns the provider's ID for it.
 func (r *faultRun) startReceive(shouldDelete bool) string {
-	inbound := simulator.InboundFax{Document: apitest.ReadDocument(r.t, "inbound/g4_standard.tif"), CallerID: "13125550147"}
+	inbound := simulator.InboundFax{Document: documenttest.ReadFile(r.t, "inbound/g4_standard.tif"), CallerID: "13125550147"}
 	providerFaxID, err := r.Provider.ReceiveFax(r.t.Context(), r.account.UserID, inbound)
 	require.NoError(r.t, err)
 	r.startTask(func(client *appClient) error {

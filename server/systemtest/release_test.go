@@ -21,6 +21,7 @@ import (
 	"faxroom/server/dev/simulator"
 	"faxroom/server/internal/api/apitest"
 	"faxroom/server/internal/document"
+	"faxroom/server/internal/document/documenttest"
 	"faxroom/server/internal/openapi"
 	"faxroom/server/systemtest"
 )
@@ -59,11 +60,11 @@ func (d *deployment) listFaxes(filter string) []openapi.Fax {
 func (d *deployment) exchangeFaxes() {
 	expectedCount := len(d.listFaxes("all")) + 1
 	_, err := d.Provider.ReceiveFax(d.t.Context(), d.workspace.Account.UserID, simulator.InboundFax{
-		Document: apitest.ReadDocument(d.t, "inbound/three_pages.tif"), CallerID: callerID, StationID: stationID, PageCount: 3,
+		Document: documenttest.ReadFile(d.t, "inbound/three_pages.tif"), CallerID: callerID, StationID: stationID, PageCount: 3,
 	})
 	require.NoError(d.t, err)
 	d.getOwner().Post("/outbound-faxes", apitest.BuildForm(apitest.Fields{"toNumber": destination, "coverText": coverText},
-		document.Attachment{Name: fileName, Data: apitest.ReadDocument(d.t, "outbound/landscape.pdf")})).RequireSuccess()
+		document.Attachment{Name: fileName, Data: documenttest.ReadFile(d.t, "outbound/landscape.pdf")})).RequireSuccess()
 	apitest.WaitUntil(d.t, "one fax is stored and one is delivered", func() bool {
 		return len(d.listFaxes("all")) == expectedCount && len(d.listFaxes("sent_completed")) == expectedCount &&
 			d.CountRows(`river_job WHERE kind = 'fetch_documents' AND finalized_at IS NULL`) == 0

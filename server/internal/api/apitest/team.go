@@ -1,8 +1,6 @@
 package apitest
 
 import (
-	"testing"
-
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
 
@@ -76,9 +74,4 @@ func (team Team) ListTransmissions() []simulator.Transmission {
 	transmissions, err := team.Server.Provider.ListTransmissions(team.Account.UserID)
 	require.NoError(team.Server.t, err)
 	return transmissions
-}
-
-// ReadDocument is documenttest.ReadFile.
-func ReadDocument(t testing.TB, name string) []byte {
-	return documenttest.ReadFile(t, name)
 }
