@@ -4,6 +4,8 @@ import { prepareDevice } from '../dev/testing/prepareDevice';
 import { App } from './App';
 
 jest.useFakeTimers();
+// The first test also transforms the modules that every screen loads lazily.
+jest.setTimeout(180_000);
 
 const FAX = createFax({ status: 'Viewed' });
 

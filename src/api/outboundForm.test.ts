@@ -1,3 +1,4 @@
+// eslint-disable-next-line @react-native/no-deep-imports -- A phone's FormData has no public export.
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
 const UPLOAD_PART = { uri: 'file:///storage/1.pdf', name: 'Referral.pdf', type: 'application/pdf' };
