@@ -70,6 +70,19 @@ test('pressing a row opens its fax', async () => {
   expect(onOpenFax).toHaveBeenCalledWith({ faxId: createId(2) });
 });
 
+test('pressing a New row sets Viewed before its fax is shown', async () => {
+  const route = `PATCH /faxes/${createId(1)}`;
+  const { requests } = await renderInbox(FAXES, {
+    [route]: { ...FAXES[0], status: 'Viewed', version: 2 },
+  });
+
+  await userEvent.press(getRow(1));
+
+  await waitFor(() =>
+    expect(requests).toContainEqual({ route, query: {}, body: { status: 'Viewed' } }),
+  );
+});
+
 test('a swipe action is also an accessibility action', async () => {
   const route = `PATCH /faxes/${createId(1)}`;
   const { requests } = await renderInbox(FAXES, {

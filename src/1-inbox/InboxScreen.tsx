@@ -11,7 +11,14 @@ import { TabScreen } from '../components/screen/TabScreen';
 import { NO_RESULTS_STATE, SearchHeader } from '../components/search/SearchHeader';
 import { useFaxSearch } from '../components/search/useFaxSearch';
 import { useBackButton } from '../components/useBackButton';
-import { clearSelection, setSelection, useAppDispatch, useFaxCounts, useSelection } from '../store';
+import {
+  clearSelection,
+  markViewed,
+  setSelection,
+  useAppDispatch,
+  useFaxCounts,
+  useSelection,
+} from '../store';
 import { formatPhoneNumber } from '../utils/phoneNumbers';
 import type { RootStackParamList } from '../utils/routes';
 import { joinDetails } from '../utils/text';
@@ -44,9 +51,11 @@ export function InboxScreen({ openFaxId, onOpenFax }: InboxScreenProps): ReactEl
 
   useBackButton(!isBrowsing, () => (isSelecting ? dispatch(clearSelection()) : search.close()));
 
-  function openFax({ id, match }: Fax): void {
+  function openFax(fax: Fax): void {
     Keyboard.dismiss();
-    onOpenFax({ faxId: id, pageNumber: match?.pageNumber ?? undefined });
+    // Fax Detail would do this only after its first render, and then render again.
+    dispatch(markViewed(fax));
+    onOpenFax({ faxId: fax.id, pageNumber: fax.match?.pageNumber ?? undefined });
   }
 
   function renderHeader(): ReactNode {

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Fax } from '../api';
@@ -7,7 +7,7 @@ import { Screen } from '../components/screen/Screen';
 import { usePickOption } from '../components/sheet/usePickOption';
 import { getPageRotation } from '../components/useFaxImage';
 import { PageViewer } from '../components/viewer/PageViewer';
-import { rotatePage, updateFax, useAppDispatch } from '../store';
+import { markViewed, rotatePage, useAppDispatch } from '../store';
 import { useIsCompact } from '../theme/useIsCompact';
 import { formatShortDate } from '../utils/dates';
 import { ActionList, QuickActions, ReplyButtons } from './ActionButtons';
@@ -44,13 +44,9 @@ const PageFrame = styled.View`
 /** Runs once for each opening, so that a later "Mark as new" by anyone stays. */
 function useMarkViewed(fax: Fax): void {
   const dispatch = useAppDispatch();
-  const isUnreadRef = useRef(fax.status === 'New');
-  useEffect(() => {
-    if (isUnreadRef.current) {
-      isUnreadRef.current = false;
-      dispatch(updateFax(fax.id, { status: 'Viewed' }));
-    }
-  }, [dispatch, fax.id]);
+  const [openedFax] = useState(fax);
+
+  useEffect(() => dispatch(markViewed(openedFax)), [dispatch, openedFax]);
 }
 
 /** Give it a `key` for each fax: the page number and the Viewed status belong to one opening. */

@@ -21,7 +21,7 @@ import {
   useServerFaxSearch,
   type FaxSearch,
 } from '../api/resources/serverFaxes';
-import { findFax, selectRange, type FaxCache } from '../api/sync/faxCache';
+import { EMPTY_FAX_CACHE, findFax, selectRange, type FaxCache } from '../api/sync/faxCache';
 import { adjustCounts, matchesFilter } from '../api/sync/faxFilters';
 import { searchCachedFaxes } from './offlineSearch';
 import { applyWrites, groupWritesByFaxId } from './queue/pendingWrites';
@@ -151,8 +151,9 @@ export function useCachedFaxes(ids: string[]): Fax[] {
 /** Returns undefined until the counts have loaded. Each count stops at `MAX_FAX_COUNT`. */
 export function useFaxCounts(): FaxCounts | undefined {
   const counts = useServerFaxCounts().data;
-  const cache = useFaxCache(selectCache);
   const writesByFaxId = useAppSelector(selectWritesByFaxId);
+  // Without a pending write the rows do not matter, so a new page does not render the tab bar.
+  const cache = useFaxCache(rows => (writesByFaxId.size > 0 ? rows : EMPTY_FAX_CACHE));
   const memberId = useCurrentMember()?.id;
   return useMemo(() => {
     const changes = [...writesByFaxId].flatMap(([id, writes]) => {

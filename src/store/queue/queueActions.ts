@@ -1,6 +1,6 @@
 // Each action returns at once. The write shows on screen immediately, and is sent when possible.
 import { v4 as createUuid } from 'uuid';
-import type { BulkReplyCreation, FaxUpdate } from '../../api';
+import type { BulkReplyCreation, Fax, FaxUpdate } from '../../api';
 import { findFax } from '../../api/sync/faxCache';
 import { getFaxCache } from '../../api/sync/faxLoader';
 import { selectDraft } from '../draftActions';
@@ -22,6 +22,15 @@ function enqueueWrite(write: Write, idempotencyKey?: string): AppThunk {
 
 export function updateFax(faxId: string, body: FaxUpdate): AppThunk {
   return enqueueWrite({ kind: 'update', faxId, body });
+}
+
+/** Does nothing unless `fax`, as displayed, is New. */
+export function markViewed({ id, status }: Pick<Fax, 'id' | 'status'>): AppThunk {
+  return dispatch => {
+    if (status === 'New') {
+      dispatch(updateFax(id, { status: 'Viewed' }));
+    }
+  };
 }
 
 /** `fax` is the row as displayed. If a teammate changed its assignee first, a notice says so. */
