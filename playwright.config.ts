@@ -46,6 +46,7 @@ export default defineConfig({
   // Tesseract is optional for a developer. CI installs it.
   grepInvert: spawnSync('tesseract', ['--version']).error ? /@tesseract/ : undefined,
   retries: 0,
+  workers: '75%',
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

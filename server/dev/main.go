@@ -27,10 +27,10 @@ const (
 
 func main() {
 	isReset := flag.Bool("reset", false, "drop the database and the simulator's state first")
-	hasSample := flag.Bool("sample", true, "load the sample workspace into a new database")
+	hasSampleFaxes := flag.Bool("sample", true, "fill a new sample workspace with faxes")
 	flag.Parse()
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, *isReset, *hasSample)
+	err := run(ctx, *isReset, *hasSampleFaxes)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -38,7 +38,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, isReset, hasSample bool) error {
+func run(ctx context.Context, isReset, hasSampleFaxes bool) error {
 	logger := slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn}))
 	listener, err := net.Listen("tcp", cmp.Or(os.Getenv("HTTP_ADDR"), defaultHTTPAddress))
 	if err != nil {
@@ -53,10 +53,8 @@ func run(ctx context.Context, isReset, hasSample bool) error {
 	documents := document.NewProcessor(document.Config{CompilationCacheDirectory: environment.GetDataDirectory("simulator-renderer")})
 	defer documents.Close()
 	providerOptions := simulator.Options{Convert: simulator.NewConverter(documents), StateDirectory: stateDirectory}
-	if hasSample {
-		if err := loadSampleWorkspace(ctx, pool, providerOptions); err != nil {
-			return fmt.Errorf("load the sample workspace: %w", err)
-		}
+	if err := loadSampleWorkspace(ctx, pool, providerOptions, hasSampleFaxes); err != nil {
+		return fmt.Errorf("load the sample workspace: %w", err)
 	}
 
 	providerOptions.NewDuration, providerOptions.InProgressDuration = 500*time.Millisecond, 3*time.Second

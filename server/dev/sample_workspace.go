@@ -34,7 +34,7 @@ var samplePeople = []environment.Person{
 
 // loadSampleWorkspace creates the sample workspace unless its owner already has an account. It runs
 // its own instance, whose provider completes the sample replies at once.
-func loadSampleWorkspace(ctx context.Context, pool *pgxpool.Pool, providerOptions simulator.Options) error {
+func loadSampleWorkspace(ctx context.Context, pool *pgxpool.Pool, providerOptions simulator.Options, hasFaxes bool) error {
 	isLoaded, err := database.QueryValue[bool](ctx, pool, `SELECT EXISTS (SELECT FROM accounts WHERE email = $1)`, samplePeople[0].Email)
 	if err != nil || isLoaded {
 		return err
@@ -50,7 +50,7 @@ func loadSampleWorkspace(ctx context.Context, pool *pgxpool.Pool, providerOption
 		return err
 	}
 	logins, err := running.CreateWorkspace(ctx, sampleAccount, samplePeople...)
-	if err == nil {
+	if err == nil && hasFaxes {
 		err = sampleHistory{running, logins}.load(ctx)
 	}
 	stopCtx, cancel := context.WithTimeout(ctx, time.Second)
