@@ -10,10 +10,10 @@ import { Text } from '../components/Text';
 import { showErrorToast, showToast } from '../components/toast/toastQueue';
 import { findCountry } from '../utils/countries';
 import { MAX_FAVOURITE_COUNTRY_COUNT } from '../utils/limits';
-import { PendingPage } from './shared/PendingPage';
-import { RemoveButton } from './shared/RemoveButton';
-import { SettingsPage } from './shared/SettingsPage';
-import { useSaveSettings } from './shared/useSaveSettings';
+import { PendingPage } from './common/PendingPage';
+import { RemoveButton } from './common/RemoveButton';
+import { SettingsPage } from './common/SettingsPage';
+import { useSaveSettings } from './common/useSaveSettings';
 
 const TITLE = 'Favourite countries';
 

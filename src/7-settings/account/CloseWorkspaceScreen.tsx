@@ -6,8 +6,8 @@ import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useConfirmDeparture } from '../../components/useConfirmDeparture';
-import { reportOutcome } from '../shared/reportOutcome';
-import { SettingsPage } from '../shared/SettingsPage';
+import { reportOutcome } from '../common/reportOutcome';
+import { SettingsPage } from '../common/SettingsPage';
 
 export function CloseWorkspaceScreen(): ReactElement {
   const workspaceName = useProfile().data?.workspace?.name ?? 'this workspace';

@@ -10,8 +10,8 @@ import { Gutter } from '../../components/screen/Gutter';
 import { SearchField } from '../../components/SearchField';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
 import type { ScreenProps } from '../../utils/routes';
-import { reportOutcome } from '../shared/reportOutcome';
-import { SettingsPage } from '../shared/SettingsPage';
+import { reportOutcome } from '../common/reportOutcome';
+import { SettingsPage } from '../common/SettingsPage';
 import { searchTimeZones, type TimeZone } from './timeZones';
 
 const Header = styled(Gutter)`

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { useProfile, useUpdateWorkspace } from '../../api';
 import { useZodForm } from '../../components/form/useZodForm';
 import { workspaceNameSchema } from '../../utils/formSchemas';
-import { FormPage } from '../shared/FormPage';
+import { FormPage } from '../common/FormPage';
 
 const SCHEMA = z.object({ name: workspaceNameSchema });
 

@@ -5,9 +5,9 @@ import { CREDENTIALS_FIELDS, credentialsSchema } from '../../components/form/cre
 import { useZodForm } from '../../components/form/useZodForm';
 import { Note } from '../../components/Note';
 import { toPhoneNumberInput } from '../../utils/phoneNumbers';
-import { FormPage } from '../shared/FormPage';
-import { SettingsPage } from '../shared/SettingsPage';
-import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
+import { FormPage } from '../common/FormPage';
+import { SettingsPage } from '../common/SettingsPage';
+import { useOwnerOnlyReason } from '../common/useOwnerOnlyReason';
 import { useStoredApiKey } from './useStoredApiKey';
 
 function CredentialsForm({

@@ -14,8 +14,8 @@ import { Text } from '../../components/Text';
 import { formatDayAndTime } from '../../utils/dates';
 import { formatPhoneNumber } from '../../utils/phoneNumbers';
 import type { ScreenProps } from '../../utils/routes';
-import { SettingsPage } from '../shared/SettingsPage';
-import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
+import { SettingsPage } from '../common/SettingsPage';
+import { useOwnerOnlyReason } from '../common/useOwnerOnlyReason';
 import { useProviderStatus } from './useProviderStatus';
 
 const StatusCard = styled(Card)`

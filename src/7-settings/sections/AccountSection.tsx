@@ -6,7 +6,7 @@ import { Note } from '../../components/Note';
 import { RowGroup } from '../../components/RowGroup';
 import { SectionTitle } from '../../components/SectionTitle';
 import { getTimeZoneCity } from '../account/timeZones';
-import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
+import { useOwnerOnlyReason } from '../common/useOwnerOnlyReason';
 import { getSubscriptionChip } from './subscriptionChip';
 
 export function AccountSection({

@@ -7,7 +7,7 @@ import { usePickOption } from '../../components/sheet/usePickOption';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../services';
 import { setAppearance, useAppDispatch, useAppearance } from '../../store';
-import { useSaveSettings } from '../shared/useSaveSettings';
+import { useSaveSettings } from '../common/useSaveSettings';
 import { PermissionRow } from './PermissionRow';
 
 const APPEARANCE_OPTIONS = [

@@ -8,8 +8,8 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { usePickOption } from '../../components/sheet/usePickOption';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useServices } from '../../services';
-import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
-import { useSaveSettings } from '../shared/useSaveSettings';
+import { useOwnerOnlyReason } from '../common/useOwnerOnlyReason';
+import { useSaveSettings } from '../common/useSaveSettings';
 import { PermissionRow } from './PermissionRow';
 
 const FORMAT_OPTIONS = [

@@ -7,7 +7,7 @@ import {
   phoneNumberSchema,
   toPhoneNumberInput,
 } from '../../utils/phoneNumbers';
-import { FormSheet } from '../shared/FormSheet';
+import { FormSheet } from '../common/FormSheet';
 
 interface NumberSheetProps {
   title: string;

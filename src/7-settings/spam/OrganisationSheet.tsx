@@ -8,7 +8,7 @@ import { useZodForm } from '../../components/form/useZodForm';
 import { GroupRow } from '../../components/GroupRow';
 import { createRequiredTextSchema } from '../../utils/formSchemas';
 import { formatQuantity, normalizeSearchText } from '../../utils/text';
-import { FormSheet } from '../shared/FormSheet';
+import { FormSheet } from '../common/FormSheet';
 
 interface OrganisationSheetProps {
   onSave(exclusion: ExclusionCreation): Promise<void>;

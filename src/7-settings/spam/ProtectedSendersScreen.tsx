@@ -14,7 +14,7 @@ import { useShowDialog } from '../../components/sheet/DialogProvider';
 import { showUndoToast } from '../../components/toast/toastQueue';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { formatQuantity, joinDetails } from '../../utils/text';
-import { reportOutcome } from '../shared/reportOutcome';
+import { reportOutcome } from '../common/reportOutcome';
 import { NumberSheet } from './NumberSheet';
 import { OrganisationSheet } from './OrganisationSheet';
 import { SenderCard } from './SenderCard';

@@ -7,7 +7,7 @@ import { Row } from '../../components/Row';
 import { RowTitle } from '../../components/RowTitle';
 import { Text } from '../../components/Text';
 import type { ColorName } from '../../theme/colors';
-import { RemoveButton } from '../shared/RemoveButton';
+import { RemoveButton } from '../common/RemoveButton';
 
 interface SenderCardProps {
   icon: IconName;

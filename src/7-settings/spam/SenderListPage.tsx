@@ -7,9 +7,9 @@ import { Note } from '../../components/Note';
 import { OfflineBanner } from '../../components/OfflineBanner';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { PendingPage } from '../shared/PendingPage';
-import { SettingsPage } from '../shared/SettingsPage';
-import { useOwnerOnlyReason } from '../shared/useOwnerOnlyReason';
+import { PendingPage } from '../common/PendingPage';
+import { SettingsPage } from '../common/SettingsPage';
+import { useOwnerOnlyReason } from '../common/useOwnerOnlyReason';
 
 interface SenderListPageProps<Entry> {
   title: string;

@@ -13,7 +13,7 @@ import { showUndoToast } from '../../components/toast/toastQueue';
 import { useExclusiveAction } from '../../components/useExclusiveAction';
 import { formatDayAndMonth } from '../../utils/dates';
 import { joinDetails } from '../../utils/text';
-import { reportOutcome } from '../shared/reportOutcome';
+import { reportOutcome } from '../common/reportOutcome';
 import { NumberSheet } from './NumberSheet';
 import { SenderCard } from './SenderCard';
 import { SenderListPage } from './SenderListPage';

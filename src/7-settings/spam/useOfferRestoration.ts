@@ -1,7 +1,7 @@
 import { hasFaxAccess, MAX_FAX_COUNT, useProfile, useRestoreSpamFaxes } from '../../api';
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { formatBadgeCount, formatFaxCount } from '../../utils/text';
-import { reportOutcome } from '../shared/reportOutcome';
+import { reportOutcome } from '../common/reportOutcome';
 
 /** "3 faxes". The server's count stops at 100. */
 export function formatSpamFaxCount(count: number): string {

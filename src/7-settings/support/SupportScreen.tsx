@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast/toastQueue';
 import { clearSupportDraft, saveSupportDraft, useAppDispatch, useSupportDraft } from '../../store';
 import type { ScreenProps } from '../../utils/routes';
-import { SettingsPage } from '../shared/SettingsPage';
+import { SettingsPage } from '../common/SettingsPage';
 import { EarlierMessages } from './EarlierMessages';
 import { createSupportFields, getDefaultRegion, supportSchema } from './supportForm';
 

@@ -9,7 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Gutter } from '../../components/screen/Gutter';
 import { usePickOption } from '../../components/sheet/usePickOption';
 import { SWIPE_ACTION_STYLES } from '../../components/swipeActions';
-import { RemoveButton } from '../shared/RemoveButton';
+import { RemoveButton } from '../common/RemoveButton';
 import { ActionIcon } from './ActionIcon';
 
 interface ChosenActionRowProps {

@@ -4,7 +4,7 @@ import { useInviteMember } from '../../api';
 import { useZodForm } from '../../components/form/useZodForm';
 import { showToast } from '../../components/toast/toastQueue';
 import { emailSchema } from '../../utils/formSchemas';
-import { FormSheet } from '../shared/FormSheet';
+import { FormSheet } from '../common/FormSheet';
 
 const SCHEMA = z.object({ email: emailSchema });
 

@@ -8,7 +8,7 @@ import {
 import { useConfirm } from '../../components/sheet/useConfirm';
 import { usePickOption } from '../../components/sheet/usePickOption';
 import { useConfirmDeparture } from '../../components/useConfirmDeparture';
-import { reportOutcome } from '../shared/reportOutcome';
+import { reportOutcome } from '../common/reportOutcome';
 
 interface TeamActions {
   manageMember(member: Member): Promise<void>;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { useUpdateSettings } from '../../api';
 import { useZodForm } from '../../components/form/useZodForm';
 import { formatInteger } from '../../utils/text';
-import { FormPage } from '../shared/FormPage';
+import { FormPage } from '../common/FormPage';
 import { TemplateGuide } from './TemplateGuide';
 import type { TemplatePreview } from './TemplatePreviews';
 
