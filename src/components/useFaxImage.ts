@@ -10,6 +10,9 @@ import {
 } from '../api';
 import { useServices } from '../services';
 
+/** A row that scrolls past within this time requests no thumbnail, so a fling builds no backlog. */
+const THUMBNAIL_DELAY_MS = 150;
+
 export interface FaxImageState {
   image?: FaxImage;
   error?: ApiError;
@@ -25,6 +28,7 @@ export function getPageRotation(fax: Pick<Fax, 'pageRotations'>, pageNumber: num
 export function useFaxImage(source: FaxImageSource | undefined, revision?: string): FaxImageState {
   const { files } = useServices();
   const path = source && getImagePath(source);
+  const delayMs = source?.pageNumber === undefined ? THUMBNAIL_DELAY_MS : 0;
   const isOnline = useReachability() === 'online';
   const [attemptCount, countAttempt] = useReducer((count: number) => count + 1, 0);
   const [result, setResult] = useState<{ path: string; image?: FaxImage; error?: ApiError }>();
@@ -33,17 +37,23 @@ export function useFaxImage(source: FaxImageSource | undefined, revision?: strin
   const loadSource = useEffectEvent(() => source && loadImage(files, source));
 
   useEffect(() => {
-    let isCurrent = true;
-    if (path !== undefined) {
-      loadSource()?.then(
-        image => isCurrent && setResult({ path, image }),
-        error => isCurrent && setResult({ path, error }),
-      );
+    if (path === undefined) {
+      return undefined;
     }
+    let isCurrent = true;
+    const timer = setTimeout(
+      () =>
+        loadSource()?.then(
+          image => isCurrent && setResult({ path, image }),
+          error => isCurrent && setResult({ path, error }),
+        ),
+      delayMs,
+    );
     return () => {
       isCurrent = false;
+      clearTimeout(timer);
     };
-  }, [path, isOnline, attemptCount, revision]);
+  }, [path, delayMs, isOnline, attemptCount, revision]);
 
   // A recycled row must never show the previous fax's image.
   const currentResult = result?.path === path ? result : undefined;
