@@ -34,7 +34,7 @@ func TestShutdownAnswersHeldSync(t *testing.T) {
 			assert.NoError(t, holdCtx.Err())
 		}))
 	}()
-	server.URL = "http://" + listener.Addr().String()
+	member = apitest.NewClient(t, "http://"+listener.Addr().String(), member.Token)
 
 	actual := apitest.Decode[openapi.FaxList](member.Get("/faxes?timeoutSeconds=10&since=" + cursor))
 

@@ -48,7 +48,7 @@ func TestReceivedFaxIsDecoded(t *testing.T) {
 		faxID := f.receiveFax(simulator.InboundFax{CallerID: "14155550142", StationID: "HARBOR", PageCount: 3})
 		expected := efax.Fax{
 			ID: faxID, PageCount: 3, CompletedAt: startTime, CallerID: "+14155550142", DestinationNumber: "14155550100",
-			StationID: "HARBOR", IsStored: true, Status: efax.StatusUnknown,
+			StationID: "HARBOR", DurationSeconds: 60, IsStored: true, Status: efax.StatusUnknown,
 		}
 		if slices.Contains(withheld, alternative) {
 			expected.CallerID = ""
